@@ -1,0 +1,16 @@
+const MAX_PARAMETER_COUNT = 32766;
+
+/** Inserts or replaces `rows` with as few statements as SQLite's parameter limit allows. */
+export const replaceRows = async (database, table, columns, rows) => {
+  const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
+  const rowPlaceholder = `(${columns.map(() => '?').join()})`;
+
+  for (let start = 0; start < rows.length; start += batchSize) {
+    const batch = rows.slice(start, start + batchSize);
+    await database.run(
+      `INSERT OR REPLACE INTO ${table} (${columns.join()})
+       VALUES ${batch.map(() => rowPlaceholder).join()}`,
+      batch.flatMap(row => columns.map(column => row[column])),
+    );
+  }
+};
