@@ -1,0 +1,37 @@
+"""The development settings, which stand in for the environment variables of production."""
+
+import os
+
+from dev.database import REPOSITORY_ROOT, get_database_url
+from dev.smtp_sink import LOOPBACK_ADDRESS
+from walkdown.config import Settings
+
+DATA_DIRECTORY = REPOSITORY_ROOT / ".dev-data"
+DEFAULT_PORT = 8000
+
+
+def get_host_name() -> str:
+    """Return the demo site's host name: DEV_HOST, or localhost."""
+    return os.environ.get("DEV_HOST") or "localhost"
+
+
+def get_port() -> int:
+    return int(os.environ.get("DEV_PORT") or DEFAULT_PORT)
+
+
+def build_development_settings(**overrides: object) -> Settings:
+    """Return the development settings. `overrides` are fields of Settings."""
+    defaults = {
+        "secret_key": "session-key-for-local-development",
+        "jwt_secret_key": "token-key-for-local-development-only",
+        "database_url": get_database_url(),
+        "redis_url": None,
+        "media_root": DATA_DIRECTORY / "media",
+        "mail_server": LOOPBACK_ADDRESS,
+        "mail_security": "none",
+        "mail_default_sender": "notices@walkdown.example",
+        "site_url_template": f"http://{{host_name}}:{get_port()}",
+        # The browser preview is served from another port, which is another origin.
+        "socketio_allowed_origins": "*",
+    }
+    return Settings(**{**defaults, **overrides})

@@ -1,0 +1,1 @@
+"""The Walkdown site: sync API, web console and completion notices."""
