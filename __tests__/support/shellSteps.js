@@ -1,0 +1,49 @@
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+export const pressButton = async name => {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+};
+
+export const fillField = async (label, text) => {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+};
+
+export const submitSignIn = async ({ hostName, username, password }) => {
+  await fillField('Host name', hostName);
+  await fillField('User name', username);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+};
+
+export const waitForHome = () => screen.findByRole('tab', { name: 'More' });
+
+export const signIn = async login => {
+  await submitSignIn(login);
+  await waitForHome();
+};
+
+export const openTab = async name => {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+};
+
+export const syncNow = async () => {
+  await openTab('Sync');
+  await pressButton('Sync now');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Sync now', busy: true })).toBeNull());
+};
+
+export const getPendingBadgeCount = () => {
+  const badge = within(screen.getByRole('tab', { name: 'Sync' })).queryByText(/^\d+$/);
+  return badge ? Number(badge.props.children) : 0;
+};
+
+export const openSignOutSheet = async () => {
+  await openTab('More');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Cancel' });
+};
+
+export const confirmSignOut = async () => {
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+};

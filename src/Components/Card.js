@@ -1,0 +1,18 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+import { radius, spacing } from '../Theme/tokens';
+import Touchable from './Touchable';
+
+const Card = ({ padded = true, style, ...containerProps }) => {
+  const styles = useStyles();
+  const Container = containerProps.onPress ? Touchable : View;
+
+  return <Container style={[styles.card, padded && styles.padded, style]} {...containerProps} />;
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { backgroundColor: colors.surface, borderColor: colors.border, borderRadius: radius.card, borderWidth: 1 },
+  padded: { padding: spacing.card },
+}));
+
+export default Card;

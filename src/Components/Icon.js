@@ -1,0 +1,10 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { useTheme } from '@rneui/themed';
+
+const Icon = ({ name, size = 20, color = 'text', style }) => {
+  const { theme } = useTheme();
+
+  return <Ionicons aria-hidden name={name} size={size} color={theme.colors[color]} style={style} />;
+};
+
+export default Icon;

@@ -1,0 +1,55 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+import { radius, spacing } from '../Theme/tokens';
+import Divider from './Divider';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** Draws its own part of a grouped card, so that the rows of a group can be cells of a virtualised list. */
+const ListRow = ({
+  title, titleColor = 'text', subtitle, subtitleColor = 'textSecondary', icon, tone, value, trailing, onPress, isSelected,
+  showChevron = Boolean(onPress) && isSelected === undefined,
+  isFirst = true, isLast = true, style, children, ...accessibilityProps
+}) => {
+  const styles = useStyles();
+  const Row = onPress ? Touchable : View;
+  const radioProps = isSelected === undefined ? {} : { role: 'radio', 'aria-checked': isSelected };
+
+  return (
+    <View style={[styles.frame, isFirst && styles.first, isLast && styles.last, style]}>
+      <Row onPress={onPress} style={styles.row} {...radioProps} {...accessibilityProps}>
+        {icon && <IconTile icon={icon} tone={tone} />}
+        <View style={styles.content}>
+          <Text variant="label" color={titleColor}>{title}</Text>
+          {subtitle ? <Text variant="caption" color={subtitleColor}>{subtitle}</Text> : null}
+          {children}
+        </View>
+        {value ? <Text color="textSecondary">{value}</Text> : null}
+        {trailing}
+        {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
+        {showChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      </Row>
+      {!isLast && <Divider style={styles.divider} />}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { backgroundColor: colors.surface, borderColor: colors.border, borderLeftWidth: 1, borderRightWidth: 1 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 9,
+  },
+  content: { flex: 1 },
+  divider: { marginHorizontal: spacing.card },
+}));
+
+export default ListRow;

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../Theme/tokens';
+import Spinner from './Spinner';
+
+const LoadingState = () => <Spinner aria-label="Loading" size="large" style={styles.spinner} />;
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: spacing.lg },
+});
+
+export default LoadingState;

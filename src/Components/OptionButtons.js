@@ -1,0 +1,37 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../Theme/tokens';
+import OptionButton from './OptionButton';
+
+// The number of characters, at the default text size, that fit in one row of buttons 320 points wide.
+const MAX_ROW_CHARACTER_COUNT = 26;
+
+/** A group of equal-width radio buttons, stacked when `vertical` is set or the labels do not fit in a row. */
+const OptionButtons = ({ options, value, onChange, vertical = false, disabled = false, style, ...accessibilityProps }) => {
+  const { fontScale } = useWindowDimensions();
+  const maxLabelLength = Math.max(...options.map(option => option.label.length));
+  const isStacked = vertical || maxLabelLength * options.length * fontScale > MAX_ROW_CHARACTER_COUNT;
+
+  return (
+    <View role="radiogroup" style={[styles.group, !isStacked && styles.row, style]} {...accessibilityProps}>
+      {options.map(option => (
+        <OptionButton
+          key={String(option.value)}
+          label={option.label}
+          tone={option.tone}
+          icon={option.icon}
+          isSelected={option.value === value}
+          vertical={isStacked}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+});
+
+export default OptionButtons;

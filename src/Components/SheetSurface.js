@@ -1,0 +1,57 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { radius, spacing } from '../Theme/tokens';
+
+const FULL_HEIGHT_RATIO = 0.86;
+const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss sheet' };
+
+/** Slides in on mount. `onDismiss` reports a swipe or a backdrop press, and `onClosed` the end of the closing animation. */
+const SheetSurface = ({ visible, fullHeight, onDismiss, onClosed, children }) => {
+  const styles = useStyles();
+  const { theme } = useTheme();
+  const frame = useSafeAreaFrame();
+  const sheetRef = useRef(null);
+
+  useEffect(() => {
+    if (visible) {
+      sheetRef.current.show();
+    } else {
+      sheetRef.current.hide();
+    }
+  }, [visible]);
+
+  return (
+    <View aria-hidden={!visible} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <ActionSheet
+        ref={sheetRef}
+        // The pan gesture would take the scrolling of a full-height sheet's list.
+        gestureEnabled={!fullHeight}
+        // The library adds a back handler on each layout and removes only the last, so BottomSheet has its own.
+        closeOnPressBack={false}
+        disableElevation
+        overlayColor={theme.colors.scrim}
+        defaultOverlayOpacity={0.55}
+        backdropProps={BACKDROP_PROPS}
+        containerStyle={[styles.sheet, fullHeight && { height: frame.height * FULL_HEIGHT_RATIO }]}
+        indicatorStyle={styles.handle}
+        onBeforeClose={() => visible && onDismiss()}
+        onClose={onClosed}
+      >
+        {children}
+      </ActionSheet>
+      {/* Takes the second tap of a double tap while the sheet closes. */}
+      {!visible && <View collapsable={false} style={styles.touchBlocker} />}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  sheet: { maxWidth: 600, backgroundColor: colors.surface, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: { width: 40, height: 4, marginTop: spacing.sm, marginBottom: 0, backgroundColor: colors.border },
+  touchBlocker: { position: 'absolute', inset: 0, zIndex: 1000 },
+}));
+
+export default SheetSurface;

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { raisedShadow, spacing } from '../Theme/tokens';
+import Card from './Card';
+import Icon from './Icon';
+import Text from './Text';
+
+const ICONS_BY_TYPE = {
+  success: { name: 'checkmark-circle', color: 'success' },
+  info: { name: 'information-circle', color: 'primary' },
+  error: { name: 'alert-circle', color: 'error' },
+};
+
+const ToastCard = ({ type, message, isVisible }) => (
+  <Card aria-hidden={!isVisible} style={styles.toast}>
+    <Icon {...ICONS_BY_TYPE[type]} size={24} />
+    <Text variant="fieldLabel" style={styles.message}>{message}</Text>
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  // The toast covers the header, so touches pass through it to the header's buttons.
+  toast: {
+    width: '92%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: 11,
+    boxShadow: raisedShadow,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+});
+
+export default ToastCard;

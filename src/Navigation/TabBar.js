@@ -1,0 +1,36 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+import { useGetUnsyncedCountsQuery } from '../Store/syncEndpoints';
+import TabBarItem from './TabBarItem';
+
+const TABS_BY_ROUTE_NAME = {
+  Inspections: { label: 'Inspections', icon: 'clipboard' },
+  WorkOrders: { label: 'Work Orders', icon: 'build' },
+  Sync: { label: 'Sync', icon: 'sync' },
+  More: { label: 'More', icon: 'ellipsis-horizontal-circle' },
+};
+
+const TabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
+  const { data: counts } = useGetUnsyncedCountsQuery();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => (
+        <TabBarItem
+          key={route.key}
+          {...TABS_BY_ROUTE_NAME[route.name]}
+          pendingCount={route.name === 'Sync' ? counts?.pendingCount : 0}
+          isSelected={index === state.index}
+          onPress={() => navigation.navigate(route.name)}
+        />
+      ))}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
+}));
+
+export default TabBar;

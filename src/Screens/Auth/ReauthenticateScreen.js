@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../Components/Button';
+import Card from '../../Components/Card';
+import ConnectionErrorNotice from '../../Components/ConnectionErrorNotice';
+import DetailField from '../../Components/DetailField';
+import DetailGrid from '../../Components/DetailGrid';
+import Divider from '../../Components/Divider';
+import IconTile from '../../Components/IconTile';
+import Screen from '../../Components/Screen';
+import Text from '../../Components/Text';
+import { reauthenticate, selectProfile } from '../../Store/sessionSlice';
+import { syncNow } from '../../Store/syncSlice';
+import { spacing } from '../../Theme/tokens';
+import PasswordField from './PasswordField';
+import useCredentialsForm from './useCredentialsForm';
+
+const ReauthenticateScreen = ({ navigation }) => {
+  const dispatch = useDispatch();
+  const profile = useSelector(selectProfile);
+  const { control, submitForm, isSubmitting, errorCode } = useCredentialsForm({
+    defaultValues: { password: '' },
+    wrongCredentialsMessage: 'Wrong password. Your administrator can reset it.',
+    onSubmit: async ({ password }) => {
+      await dispatch(reauthenticate(password));
+      dispatch(syncNow());
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+
+  return (
+    <Screen
+      scroll
+      title="Session expired"
+      back="close"
+      showBanner={false}
+      footer={<Button grow title="Continue sync" loading={isSubmitting} onPress={submitForm} />}
+    >
+      <Card style={styles.card}>
+        <IconTile icon="key-outline" />
+        <Text role="heading" variant="title">Enter your password</Text>
+        <Text color="textSecondary">
+          The site needs it again before you can sync. Your work is saved on this phone and uploads straight after.
+        </Text>
+        <Divider />
+        <DetailGrid>
+          <DetailField fitContent label="User name" value={profile.username} />
+          <DetailField fitContent label="Host name" value={profile.hostName} />
+        </DetailGrid>
+        <PasswordField control={control} onSubmitEditing={submitForm} />
+        {errorCode && <ConnectionErrorNotice errorCode={errorCode} />}
+      </Card>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.screen },
+});
+
+export default ReauthenticateScreen;

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import ListRow from '../../Components/ListRow';
+import RowGroup from '../../Components/RowGroup';
+import Screen from '../../Components/Screen';
+import Section from '../../Components/Section';
+import Text from '../../Components/Text';
+import { usePlatform } from '../../Context/PlatformContext';
+import useSheet from '../../Hooks/useSheet';
+import SignOutSheet from '../Auth/SignOutSheet';
+import AppearanceRow from './AppearanceRow';
+import ProfileCard from './ProfileCard';
+import useFeedbackActions from './useFeedbackActions';
+
+const MoreScreen = () => {
+  const { deviceInfo } = usePlatform();
+  const { contactSupport, openSurvey, rateApp } = useFeedbackActions();
+  const signOutSheet = useSheet();
+
+  return (
+    <Screen scroll title="More">
+      <ProfileCard />
+      <AppearanceRow />
+      <Section title="Help and feedback">
+        <RowGroup>
+          <ListRow title="Contact us" icon="mail-outline" onPress={contactSupport} />
+          <ListRow title="User survey" icon="chatbox-ellipses-outline" onPress={openSurvey} />
+          <ListRow title="Rate us" icon="star-outline" onPress={rateApp} />
+        </RowGroup>
+      </Section>
+      <ListRow title="Sign out" titleColor="error" icon="log-out-outline" tone="error" showChevron={false} onPress={signOutSheet.open} />
+      <Text variant="caption" color="textSecondary" align="center" style={styles.version}>
+        {`Walkdown ${deviceInfo.getAppVersion()}`}
+      </Text>
+      <SignOutSheet visible={signOutSheet.visible} onClose={signOutSheet.close} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  version: { marginTop: 2 },
+});
+
+export default MoreScreen;

@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import List from '../../Components/List';
+import ListRow from '../../Components/ListRow';
+import Screen from '../../Components/Screen';
+import SectionLabel from '../../Components/SectionLabel';
+import { useGetSyncOverviewQuery } from '../../Store/syncEndpoints';
+import { spacing } from '../../Theme/tokens';
+import buildSyncListItems from './buildSyncListItems';
+import ConflictNoticeRow from './ConflictNoticeRow';
+import FailedRecordCard from './FailedRecordCard';
+import SyncSummaryCard from './SyncSummaryCard';
+import WaitingRecordRow from './WaitingRecordRow';
+
+const renderItem = ({ item }) => {
+  switch (item.type) {
+    case 'label':
+      return <SectionLabel>{item.title}</SectionLabel>;
+    case 'failedRecord':
+      // The key stops a recycled cell from keeping another record's open sheet or spinner.
+      return <FailedRecordCard key={item.key} record={item.record} style={styles.card} />;
+    case 'conflictNotice':
+      return <ConflictNoticeRow conflictNotice={item.conflictNotice} style={styles.card} />;
+    default:
+      return <WaitingRecordRow record={item.record} isFirst={item.isFirst} isLast={item.isLast} style={item.isLast && styles.card} />;
+  }
+};
+
+const SyncScreen = ({ navigation }) => {
+  const { data: overview, error, refetch } = useGetSyncOverviewQuery();
+
+  return (
+    <Screen title="Sync">
+      <List
+        data={overview && buildSyncListItems(overview)}
+        error={error}
+        onRetry={refetch}
+        renderItem={renderItem}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        ListHeaderComponent={<SyncSummaryCard pendingCount={overview?.pendingRecords.length} style={styles.summary} />}
+        ListFooterComponent={<ListRow title="Sync history" icon="time-outline" onPress={() => navigation.navigate('SyncHistory')} />}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { marginTop: spacing.md, marginBottom: spacing.gap },
+  card: { marginBottom: spacing.gap },
+});
+
+export default SyncScreen;
