@@ -1,0 +1,44 @@
+from flask import Response
+
+from walkdown.api.blueprint import (
+    ApiBlueprint,
+    create_json_response,
+    describe_request_body,
+    read_json_body,
+)
+from walkdown.api.tokens import get_current_login, require_access_token
+from walkdown.schemas.work_orders import (
+    MutationKeySchema,
+    WorkOrderMutationResultSchema,
+    WorkOrderMutationSchema,
+)
+from walkdown.services.downloads import get_work_order_item
+from walkdown.services.work_order_mutations import apply_mutation, find_mutation_revision
+
+KEY_SCHEMA = MutationKeySchema()
+MUTATION_SCHEMA = WorkOrderMutationSchema()
+
+blueprint = ApiBlueprint("work_orders", __name__, description="Work order mutations")
+blueprint.before_request(require_access_token)
+
+
+@blueprint.post("/workorders")
+@blueprint.doc(
+    operationId="uploadWorkOrder",
+    requestBody=describe_request_body(WorkOrderMutationSchema, "application/json"),
+)
+@blueprint.response(200, WorkOrderMutationResultSchema)
+def upload_work_order() -> Response:
+    """Create, edit, start or close a work order."""
+    login = get_current_login()
+    body = read_json_body()
+    key = KEY_SCHEMA.load(body)
+    # A replay skips validation, because a 422 tells the phone that nothing was applied.
+    if revision := find_mutation_revision(key["id"], key["mutation_id"]):
+        has_conflict = revision.has_conflict
+    else:
+        has_conflict = apply_mutation(login.user, login.installation_id, MUTATION_SCHEMA.load(body))
+    work_order = get_work_order_item(key["id"])
+    return create_json_response(
+        {"serverId": key["id"], "hasConflict": has_conflict, "workOrder": work_order}
+    )

@@ -1,0 +1,1 @@
+"""Pure business rules. Nothing here imports Flask or touches the database."""

@@ -1,0 +1,73 @@
+"""Checks an uploaded image and converts it to the JPEG files that the site stores."""
+
+import os
+from dataclasses import dataclass
+from io import BytesIO
+from typing import IO
+
+from PIL import Image, ImageOps
+
+from walkdown.domain import limits
+from walkdown.domain.enums import PhotoOwnerType
+from walkdown.errors import PayloadTooLargeError, PhotoLimitReachedError, PhotoUnreadableError
+
+PHOTO_URL_PREFIX = "/photos/"
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+JPEG_QUALITY = 80
+THUMBNAIL_EDGE = 400
+MAX_PHOTO_COUNTS = {
+    PhotoOwnerType.ANSWER: limits.MAX_PHOTOS_PER_ANSWER,
+    PhotoOwnerType.WORK_ORDER: limits.MAX_PHOTOS_PER_WORK_ORDER,
+}
+TOO_LARGE_MESSAGE = (
+    f"A photo can have at most {limits.MAX_PHOTO_BYTES // 2**20} MB"
+    f" and {limits.MAX_PHOTO_PIXELS // 10**6} megapixels."
+)
+
+
+@dataclass(frozen=True)
+class ProcessedPhoto:
+    jpeg: bytes
+    thumbnail_jpeg: bytes
+    width: int
+    height: int
+
+
+def process_photo(file: IO[bytes]) -> ProcessedPhoto:
+    """Decode all of `file`, apply its orientation, and encode it again without metadata."""
+    if file.seek(0, os.SEEK_END) > limits.MAX_PHOTO_BYTES:
+        raise PayloadTooLargeError(TOO_LARGE_MESSAGE)
+    try:
+        image = _load_image(file)
+        jpeg = _encode_jpeg(image)
+    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+        raise PayloadTooLargeError(TOO_LARGE_MESSAGE) from error
+    except (OSError, ValueError, SyntaxError) as error:
+        raise PhotoUnreadableError from error
+    width, height = image.size
+    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
+    return ProcessedPhoto(jpeg, _encode_jpeg(image), width, height)
+
+
+def validate_photo_count(owner_type: PhotoOwnerType, photo_count: int) -> None:
+    max_count = MAX_PHOTO_COUNTS[owner_type]
+    if photo_count > max_count:
+        raise PhotoLimitReachedError(f"This record already has the maximum of {max_count} photos.")
+
+
+def _load_image(file: IO[bytes]) -> Image.Image:
+    with Image.open(file, formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > limits.MAX_PHOTO_PIXELS:
+            raise PayloadTooLargeError(TOO_LARGE_MESSAGE)
+        # `verify` would accept a truncated JPEG.
+        source.load()
+        ImageOps.exif_transpose(source, in_place=True)
+        image = source.convert("RGB")
+    image.info.clear()
+    return image
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    return buffer.getvalue()

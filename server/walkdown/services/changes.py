@@ -1,0 +1,37 @@
+"""The commit that makes changes visible to phones."""
+
+from sqlalchemy import bindparam, literal, select, update
+
+from walkdown.extensions import db
+from walkdown.models import SyncedModel
+from walkdown.models.tenant_scope import get_current_tenant_id
+from walkdown.services.counters import CHANGE_COUNTER, increment_counter
+from walkdown.services.live_updates import announce_change
+
+# One round trip numbers the new and updated rows of every synced table.
+_ASSIGN_CHANGE_NUMBER_STATEMENT = select(literal(1)).add_cte(
+    *(
+        update(model)
+        .where(model.tenant_id == bindparam("current_tenant_id"), model.change_number.is_(None))
+        .values(change_number=bindparam("new_change_number"))
+        .cte(f"numbered_{model.__tablename__}")
+        for model in SyncedModel.__subclasses__()
+    )
+)
+
+
+def commit_changes() -> None:
+    """Give the transaction's rows the next change number, commit, and emit `changed`.
+
+    The counter stays locked from its increment to the commit, so change numbers become visible in
+    ascending order and a cursor never passes an uncommitted row. It is the last lock that the
+    transaction takes, so a tenant's writers wait for each other only here.
+    """
+    tenant_id = get_current_tenant_id()
+    db.session.flush()
+    db.session.execute(
+        _ASSIGN_CHANGE_NUMBER_STATEMENT,
+        {"current_tenant_id": tenant_id, "new_change_number": increment_counter(CHANGE_COUNTER)},
+    )
+    db.session.commit()
+    announce_change(tenant_id)
