@@ -1,0 +1,64 @@
+import { AppError } from '../Domain/AppError';
+import { isImageFileTruncated } from '../Domain/imageFile';
+import { PHOTO_RESIZE_OPTIONS } from '../Domain/photoRules';
+import {
+  addPhoto,
+  listPhotos,
+  listPhotosByIds,
+  removePhoto,
+} from '../Repositories/photoRepository';
+import localApi, { createQueryFn } from './localApi';
+
+const resizePickedImage = async ({ fileStorage, imageResizer }, uri) => {
+  if (isImageFileTruncated(await fileStorage.readBytes(uri))) {
+    throw new AppError(
+      'photo_unreadable',
+      `The image at uri=${uri} is empty or truncated`,
+    );
+  }
+  return imageResizer.resizeImage(uri, PHOTO_RESIZE_OPTIONS);
+};
+
+const photoApi = localApi.injectEndpoints({
+  endpoints: build => ({
+    listPhotos: build.query({
+      queryFn: createQueryFn(({ database }, owner) =>
+        listPhotos(database, owner),
+      ),
+      providesTags: ['Photo'],
+    }),
+    listPhotosByIds: build.query({
+      queryFn: createQueryFn(({ database }, photoIds) =>
+        listPhotosByIds(database, photoIds),
+      ),
+      providesTags: ['Photo'],
+    }),
+    addPhoto: build.mutation({
+      queryFn: createQueryFn(async (services, { ownerType, ownerId, uri }) => {
+        const image = await resizePickedImage(services.platform, uri);
+        return addPhoto(services, { ownerType, ownerId, ...image });
+      }),
+      invalidatesTags: ['Photo', 'WorkOrder'],
+    }),
+    removePhoto: build.mutation({
+      queryFn: createQueryFn((services, photoId) =>
+        removePhoto(services, photoId),
+      ),
+      invalidatesTags: ['Photo', 'WorkOrder'],
+    }),
+  }),
+});
+
+export const {
+  useAddPhotoMutation,
+  useListPhotosByIdsQuery,
+  useListPhotosQuery,
+  useRemovePhotoMutation,
+} = photoApi;
+
+// Not an endpoint: RTK Query delays every invalidation while a query is pending, so a slow download
+// would keep local saves off the screen. Sync invalidates 'Photo' once the file is stored.
+export const downloadPhoto =
+  photoId =>
+  (_dispatch, _getState, { sync }) =>
+    sync.downloadPhoto(photoId);
