@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Button from '../../../Components/Button';
+import FormTextField from '../../../Components/FormTextField';
+import ListRow from '../../../Components/ListRow';
+import Notice from '../../../Components/Notice';
+import Screen from '../../../Components/Screen';
+import Tag from '../../../Components/Tag';
+import UnsavedChangesSheet from '../../../Components/UnsavedChangesSheet';
+import { TEXT_LIMITS } from '../../../Domain/text';
+import { useCloseWorkOrderMutation } from '../../../Store/workOrderEndpoints';
+import { showSuccessToast } from '../../../Utils/toast';
+import { createTextRules } from '../textValidation';
+import useGuardedForm from '../useGuardedForm';
+import FinishedWorkPhotos from './FinishedWorkPhotos';
+
+const CloseForm = ({ workOrder }) => {
+  const navigation = useNavigation();
+  const [openedVersion] = useState(workOrder.version);
+  const [closeWorkOrder, { isSuccess: isClosedByUser }] =
+    useCloseWorkOrderMutation();
+  const { control, guard, submitForm, isSubmitting } = useGuardedForm({
+    defaultValues: { resolution: '' },
+    onSave: ({ resolution }) =>
+      closeWorkOrder({ id: workOrder.id, resolution, openedVersion }),
+    onSaved: () => {
+      showSuccessToast('Work order completed.');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      scroll
+      title="Close work order"
+      subtitle={workOrder.number}
+      back="close"
+      footer={
+        <Button
+          grow
+          title="Close work order"
+          loading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      {workOrder.status === 'closedSynced' && !isClosedByUser && (
+        <Notice
+          tone="warning"
+          icon="git-compare-outline"
+          title="Someone else closed this work order"
+          message="If you continue, your resolution is added as a comment."
+        />
+      )}
+      <ListRow
+        icon="build-outline"
+        title={workOrder.title}
+        subtitle={workOrder.accountName}
+      />
+      <FormTextField
+        required
+        multiline
+        control={control}
+        name="resolution"
+        rules={createTextRules('resolution')}
+        label="Resolution"
+        placeholder="What did you do to fix it?"
+        minHeight={148}
+        maxCount={TEXT_LIMITS.resolution.max}
+      />
+      <FinishedWorkPhotos workOrderId={workOrder.id} />
+      <Tag
+        plain
+        icon="lock-closed-outline"
+        label="A closed work order can't be reopened on this phone."
+      />
+      <UnsavedChangesSheet guard={guard} />
+    </Screen>
+  );
+};
+
+export default CloseForm;

@@ -1,0 +1,34 @@
+import { useSelector } from 'react-redux';
+import Button from '../../../Components/Button';
+import usePendingAction from '../../../Hooks/usePendingAction';
+import useSyncNow from '../../../Hooks/useSyncNow';
+import { selectIsConnected } from '../../../Store/syncSlice';
+import { describeRecordError } from '../../../Utils/describeError';
+import StatusCard from './StatusCard';
+
+const SyncErrorCard = ({ workOrder }) => {
+  const isConnected = useSelector(selectIsConnected);
+  const [retryUpload, isRetrying] = usePendingAction(
+    useSyncNow({ recordId: workOrder.id }),
+  );
+
+  return (
+    <StatusCard
+      icon="alert-circle-outline"
+      tone="error"
+      title="Saved on this phone only"
+      subtitle={describeRecordError(workOrder.syncError)}
+    >
+      <Button
+        compact
+        variant="secondary"
+        title="Retry"
+        disabled={!isConnected}
+        loading={isRetrying}
+        onPress={retryUpload}
+      />
+    </StatusCard>
+  );
+};
+
+export default SyncErrorCard;

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import Notice from '../../../Components/Notice';
+import { toFormValues, toWorkOrderFields } from '../../../Domain/workOrderForm';
+import { useCreateWorkOrderMutation } from '../../../Store/workOrderEndpoints';
+import { createId } from '../../../Utils/createId';
+import SourcePhotosField from './SourcePhotosField';
+import WorkOrderForm from './WorkOrderForm';
+
+const NewWorkOrderForm = ({ prefill = {} }) => {
+  const navigation = useNavigation();
+  // One id for the life of the form makes a repeated save idempotent.
+  const [id] = useState(createId);
+  const [createWorkOrder] = useCreateWorkOrderMutation();
+
+  return (
+    <WorkOrderForm
+      title="New work order"
+      initialValues={toFormValues(prefill)}
+      notice={
+        prefill.sourceInspectionId && (
+          <Notice
+            icon="link"
+            title={`Linked to ${prefill.sourceTemplateName}`}
+          />
+        )
+      }
+      onSave={values =>
+        createWorkOrder({ ...prefill, ...toWorkOrderFields(values), id })
+      }
+      onSaved={() => navigation.replace('WorkOrderDetail', { workOrderId: id })}
+    >
+      {prefill.photoIds?.length > 0 && (
+        <SourcePhotosField photoIds={prefill.photoIds} />
+      )}
+    </WorkOrderForm>
+  );
+};
+
+export default NewWorkOrderForm;

@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import ChipBar from '../../Components/ChipBar';
+import FloatingButton from '../../Components/FloatingButton';
+import List from '../../Components/List';
+import Screen from '../../Components/Screen';
+import SearchPill from '../../Components/SearchPill';
+import usePagedList from '../../Hooks/usePagedList';
+import {
+  useCountWorkOrdersQuery,
+  useListWorkOrdersInfiniteQuery,
+} from '../../Store/workOrderEndpoints';
+import { describeEmptyList, FILTERS } from './List/filters';
+import WorkOrderCard from './List/WorkOrderCard';
+
+const getWorkOrderKey = workOrder => workOrder.id;
+
+const WorkOrderListScreen = ({ navigation }) => {
+  const listRef = useRef(null);
+  const [filter, setFilter] = useState('assignedToMe');
+  const [searchText, setSearchText] = useState('');
+  const listProps = usePagedList(
+    useListWorkOrdersInfiniteQuery({ filter, searchText }),
+  );
+  const { data: countsByFilter = {} } = useCountWorkOrdersQuery({ searchText });
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filter, searchText]);
+
+  const renderWorkOrder = useCallback(
+    ({ item }) => (
+      <WorkOrderCard
+        workOrder={item}
+        onPress={() =>
+          navigation.navigate('WorkOrderDetail', { workOrderId: item.id })
+        }
+      />
+    ),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      title="Work Orders"
+      headerContent={
+        <SearchPill
+          placeholder="Search title, number or account"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <ChipBar
+        aria-label="Filter work orders"
+        options={FILTERS.map(option => ({
+          ...option,
+          count: countsByFilter[option.value],
+        }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      <List
+        {...listProps}
+        ref={listRef}
+        keyExtractor={getWorkOrderKey}
+        renderItem={renderWorkOrder}
+        empty={describeEmptyList({
+          filter,
+          searchText,
+          totalCount: countsByFilter.all,
+          onShowAll: () => setFilter('all'),
+        })}
+        // When only the filter hides the matches, `empty` offers them in place of "No matches".
+        searchText={countsByFilter.all > 0 ? '' : searchText}
+        onClearSearch={() => setSearchText('')}
+        hasFloatingButton
+      />
+      <FloatingButton
+        title="New"
+        aria-label="New work order"
+        onPress={() => navigation.navigate('WorkOrderEdit')}
+      />
+    </Screen>
+  );
+};
+
+export default WorkOrderListScreen;

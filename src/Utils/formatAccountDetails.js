@@ -1,0 +1,2 @@
+export const formatAccountDetails = ({ code, address }) =>
+  [code, address].filter(Boolean).join(' · ');
