@@ -1,0 +1,13 @@
+@import '@fontsource-variable/inter/index.css';
+@import 'tom-select/dist/css/tom-select.css';
+@import './styles/base.css';
+@import './styles/layout.css';
+@import './styles/buttons.css';
+@import './styles/cards.css';
+@import './styles/forms.css';
+@import './styles/accountChooser.css';
+@import './styles/lists.css';
+@import './styles/overlays.css';
+@import './styles/standalone.css';
+@import './styles/dashboard.css';
+@import './styles/records.css';

@@ -1,0 +1,48 @@
+import TomSelect from 'tom-select/popular';
+
+const fetchAccounts = async (searchUrl, searchText) => {
+  const response = await fetch(`${searchUrl}?${new URLSearchParams({ q: searchText })}`);
+  return response.json();
+};
+
+const renderOption = (account, escapeHtml) =>
+  `<div class="row-between">
+    <span class="grow">${escapeHtml(account.name)}</span>
+    <span class="caption">${escapeHtml(account.code ?? '')}</span>
+  </div>`;
+
+/** The page holds only the selected accounts. The server searches the others. */
+const createAccountChooser = select => {
+  const { searchUrl, emptyLabel } = select.dataset;
+  let hasLoadFailed = false;
+
+  const loadAccounts = async (searchText, addOptions) => {
+    const accounts = await fetchAccounts(searchUrl, searchText).catch(() => null);
+    hasLoadFailed = accounts === null;
+    addOptions(accounts ?? []);
+  };
+
+  const renderNoResults = () =>
+    `<div class="no-results muted">${
+      hasLoadFailed ? 'Accounts could not be loaded. Check your connection.' : 'No account matches.'
+    }</div>`;
+
+  return new TomSelect(select, {
+    valueField: 'id',
+    labelField: 'name',
+    searchField: ['name', 'code'],
+    plugins: select.multiple ? ['remove_button'] : [],
+    placeholder: emptyLabel ?? 'Search by name or code',
+    allowEmptyOption: Boolean(emptyLabel && select.value),
+    preload: 'focus',
+    loadThrottle: 150,
+    refreshThrottle: 0,
+    clearAfterSelect: true,
+    load: loadAccounts,
+    render: { option: renderOption, no_results: renderNoResults },
+  });
+};
+
+export const initAccountChoosers = () => {
+  document.querySelectorAll('select.account-chooser').forEach(createAccountChooser);
+};

@@ -1,0 +1,42 @@
+const isSubmitting = form => form.getAttribute('aria-busy') === 'true';
+
+const preventRepeatedSubmit = event => {
+  const form = event.target;
+  if (event.defaultPrevented || form.method !== 'post') {
+    return;
+  }
+  if (isSubmitting(form)) {
+    event.preventDefault();
+  }
+  form.setAttribute('aria-busy', 'true');
+};
+
+// The back/forward cache restores a page with the attributes that it had on submit.
+const resetSubmittedForms = () => {
+  document.querySelectorAll('form[aria-busy]').forEach(form => form.removeAttribute('aria-busy'));
+};
+
+const guardUnsavedInput = form => {
+  let hasUnsavedInput = form.querySelector('[aria-invalid="true"]') !== null;
+  form.addEventListener('input', () => {
+    hasUnsavedInput = true;
+  });
+  window.addEventListener('beforeunload', event => {
+    if (hasUnsavedInput && !isSubmitting(form)) {
+      event.preventDefault();
+      resetSubmittedForms();
+    }
+  });
+};
+
+const focusFirstInvalidField = () => {
+  const field = document.querySelector('[aria-invalid="true"]');
+  (field?.tomselect ?? field)?.focus();
+};
+
+export const initForms = () => {
+  document.addEventListener('submit', preventRepeatedSubmit);
+  window.addEventListener('pageshow', resetSubmittedForms);
+  document.querySelectorAll('form[data-guard]').forEach(guardUnsavedInput);
+  focusFirstInvalidField();
+};

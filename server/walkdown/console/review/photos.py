@@ -1,0 +1,36 @@
+from uuid import UUID, uuid4
+
+from flask import Blueprint, Response, request, send_file
+
+from walkdown.console.access import get_user
+from walkdown.domain.enums import PhotoOwnerType
+from walkdown.models import Photo
+from walkdown.models.base import get_current_time
+from walkdown.services.photo_files import get_photo_path
+from walkdown.services.photos import store_photo
+from walkdown.services.records import get_record
+
+blueprint = Blueprint("photos", __name__)
+
+
+@blueprint.get("/photos/<uuid:photo_id>")
+def show_photo(photo_id: UUID) -> Response:
+    is_thumbnail = request.args.get("size") == "thumbnail"
+    response = send_file(get_photo_path(get_record(Photo, photo_id), is_thumbnail))
+    # A photo never changes, but a shared cache must not hold it.
+    response.headers["Cache-Control"] = "private, max-age=86400"
+    return response
+
+
+def store_uploaded_photos(work_order_id: UUID) -> None:
+    """Add the files of the request's `photos` input to a work order."""
+    # An empty file input is submitted as one part that has no file name.
+    for file in filter(None, request.files.getlist("photos")):
+        store_photo(
+            get_user(),
+            uuid4(),
+            PhotoOwnerType.WORK_ORDER,
+            work_order_id,
+            get_current_time(),
+            file.stream,
+        )

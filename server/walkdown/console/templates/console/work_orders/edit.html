@@ -1,0 +1,31 @@
+{% extends "console/layout.html" %}
+{% import "console/macros/forms.html" as forms %}
+{% import "console/macros/records.html" as records %}
+{% import "console/macros/ui.html" as ui %}
+{% set section = "work_orders" %}
+{% set back_url = records.work_order_url(work_order.id) if work_order else url_for("console.work_orders.list_work_orders") %}
+
+{% block back %}{{ ui.back_link(back_url, work_order.display_number if work_order else "Work orders") }}{% endblock %}
+{% block title %}{{ "Edit work order" if work_order else "New work order" }}{% endblock %}
+{% block subtitle %}Phones receive it at their next sync{% endblock %}
+
+{% block content %}
+  {% call forms.form(guard=True, class="stack narrow") %}
+    {% include "console/work_orders/form_messages.html" %}
+    {{ form.base_version }}
+    {% call ui.card() %}
+      {% if answer %}
+        {% call ui.banner("primary", "Linked to " ~ answer.inspection.template.name) %}{% endcall %}
+      {% endif %}
+      {{ forms.field(form.title, autofocus=not work_order, autocomplete="off") }}
+      {{ forms.field(form.description, rows=4) }}
+      {{ forms.field(form.account_id) }}
+      {{ forms.field(form.priority) }}
+      <div class="field-row">
+        {{ forms.field(form.due_date) }}
+        {{ forms.field(form.assignee) }}
+      </div>
+    {% endcall %}
+    {{ forms.footer("Save changes" if work_order else "Create work order", back_url) }}
+  {% endcall %}
+{% endblock %}

@@ -1,0 +1,18 @@
+{% import "console/macros/records.html" as records %}
+{% import "console/macros/ui.html" as ui %}
+
+{% for message in form.form_errors %}
+  {% call ui.banner("error") %}{{ message }}{% endcall %}
+{% endfor %}
+{% if missed_history is defined %}
+  <div class="card" role="alert">
+    {% call ui.banner("warning", "This work order changed while you had it open") %}
+      {% if work_order.status == "completed" %}
+        It is now closed, so what you typed is not saved. It is still below, to copy into a comment.
+      {% else %}
+        What you typed is kept below, but not saved yet. Check these changes, then save again.
+      {% endif %}
+    {% endcall %}
+    {{ records.history(missed_history) }}
+  </div>
+{% endif %}

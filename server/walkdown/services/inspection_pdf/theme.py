@@ -1,0 +1,59 @@
+"""The PDF's page size, colours and fonts. Lengths are in points."""
+
+from functools import cache
+from pathlib import Path
+
+from reportlab.lib.colors import HexColor
+from reportlab.lib.pagesizes import A4
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.pdfbase.cidfonts import UnicodeCIDFont
+from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.pdfbase.ttfonts import TTFont
+
+PAGE_SIZE = A4
+MARGIN = 44
+CONTENT_WIDTH = PAGE_SIZE[0] - 2 * MARGIN
+HEADER_HEIGHT = 50
+FOOTER_HEIGHT = 52
+
+HEADER_COLOR = HexColor("#0D2240")
+ACCENT_COLOR = HexColor("#F2A516")
+BORDER_COLOR = HexColor("#DFE4EC")
+TONE_COLORS = {
+    "neutral": HexColor("#566377"),
+    "primary": HexColor("#0B55A8"),
+    "success": HexColor("#13743F"),
+    "warning": HexColor("#8F4E00"),
+    "error": HexColor("#BC2A1E"),
+}
+TONE_CONTAINER_COLORS = {
+    "neutral": HexColor("#F1F3F8"),
+    "primary": HexColor("#E5EFFB"),
+    "success": HexColor("#E2F5EA"),
+    "warning": HexColor("#FFF1D6"),
+    "error": HexColor("#FDEAE7"),
+}
+
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+REGULAR_FONT = "Inter-Regular"
+SEMIBOLD_FONT = "Inter-SemiBold"
+# Standard PDF fonts, which the reader's viewer supplies.
+CHINESE_FONT = "STSong-Light"
+JAPANESE_FONT = "HeiseiKakuGo-W5"
+KOREAN_FONT = "HYGothic-Medium"
+
+BODY = ParagraphStyle(
+    "body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=HexColor("#121A26")
+)
+STRONG = BODY.clone("strong", fontName=SEMIBOLD_FONT)
+CAPTION = BODY.clone("caption", fontSize=9, leading=13, textColor=TONE_COLORS["neutral"])
+HEADING = STRONG.clone("heading", fontSize=13, leading=17)
+TITLE = STRONG.clone("title", fontSize=21, leading=26)
+
+
+@cache
+def register_fonts() -> None:
+    for font_name in (REGULAR_FONT, SEMIBOLD_FONT):
+        registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
+    for font_name in (CHINESE_FONT, JAPANESE_FONT, KOREAN_FONT):
+        registerFont(UnicodeCIDFont(font_name))

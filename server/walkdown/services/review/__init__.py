@@ -1,0 +1,1 @@
+"""Read-only queries behind the console's dashboard, lists, histories and exports."""
