@@ -24,7 +24,7 @@ export const parseInputText = (question, inputText) => {
 };
 
 export const getInputText = answer =>
-  answer.inputText ?? String(answer.value ?? '');
+  answer.na ? '' : (answer.inputText ?? String(answer.value ?? ''));
 
 /** Keeps `inputText` beside the value, so that text that does not parse is saved too. */
 export const applyInputText = (question, answer, inputText) => ({
@@ -41,16 +41,17 @@ export const applyValue = (answer, value) => ({
   na: false,
 });
 
-export const applyNotApplicable = answer => ({
-  ...answer,
-  value: null,
-  na: true,
-});
+/** Selecting the current value again clears an optional answer. A required answer stays. */
+export const selectOption = (question, answer, value) =>
+  applyValue(
+    answer,
+    value === answer.value && !question.required ? null : value,
+  );
 
-/** Typed text outlasts N/A, and becomes the value again when N/A is turned off. */
+/** N/A keeps the typed text, which becomes the value again when N/A is turned off. */
 export const toggleNotApplicable = (question, answer) => {
   if (!answer.na) {
-    return applyNotApplicable(answer);
+    return { ...answer, value: null, na: true };
   }
   return answer.inputText
     ? applyInputText(question, answer, answer.inputText)

@@ -9,7 +9,11 @@ export const createBlankAnswers = (database, inspectionId, questions) =>
     database,
     'answers',
     ['id', 'inspectionId', 'questionId'],
-    questions.map(question => ({ id: createId(), inspectionId, questionId: question.id })),
+    questions.map(question => ({
+      id: createId(),
+      inspectionId,
+      questionId: question.id,
+    })),
   );
 
 /** Returns `{[inspectionId]: {[questionId]: {id, value, inputText, na, note, photoCount}}}`. */
@@ -22,7 +26,11 @@ export const getAnswersByInspectionId = async (database, inspectionIds) => {
   );
   const answers = Object.fromEntries(inspectionIds.map(id => [id, {}]));
   for (const { inspectionId, questionId, ...row } of rows) {
-    answers[inspectionId][questionId] = { ...row, value: JSON.parse(row.value), na: Boolean(row.na) };
+    answers[inspectionId][questionId] = {
+      ...row,
+      value: JSON.parse(row.value),
+      na: Boolean(row.na),
+    };
   }
   return answers;
 };
@@ -30,7 +38,14 @@ export const getAnswersByInspectionId = async (database, inspectionIds) => {
 /** Replaces one answer. Throws `inspection_locked` unless the inspection is a draft. */
 export const saveAnswer = async (
   database,
-  { inspectionId, questionId, value = null, inputText = null, na = false, note = null },
+  {
+    inspectionId,
+    questionId,
+    value = null,
+    inputText = null,
+    na = false,
+    note = null,
+  },
 ) => {
   const { changes } = await database.run(
     `UPDATE answers SET value = ?, inputText = ?, na = ?, note = ?, updatedAt = ?

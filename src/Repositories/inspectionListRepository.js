@@ -32,7 +32,10 @@ export const listInspections = async database => {
     ...summary,
     answeredCount:
       draftSections &&
-      countAnsweredQuestions(listQuestions(JSON.parse(draftSections)), answers[summary.id]),
+      countAnsweredQuestions(
+        listQuestions(JSON.parse(draftSections)),
+        answers[summary.id],
+      ),
   }));
 };
 
@@ -47,7 +50,11 @@ export const getInspection = async (database, id) => {
     return null;
   }
   const answers = await getAnswersByInspectionId(database, [id]);
-  return { ...row, sections: JSON.parse(row.sections), answersByQuestionId: answers[id] };
+  return {
+    ...row,
+    sections: JSON.parse(row.sections),
+    answersByQuestionId: answers[id],
+  };
 };
 
 /** Returns the last edited draft of a template at an account as `{id, updatedAt}`, or null. */

@@ -13,11 +13,17 @@ const createLockedError = id =>
   new AppError('inspection_locked', `Inspection ${id} is not a draft`);
 
 /** Starts an inspection with the template's latest version, and returns its id. */
-export const createDraft = (database, { templateId, accountId, inspectorId, occurrenceId = null }) =>
+export const createDraft = (
+  database,
+  { templateId, accountId, inspectorId, occurrenceId = null },
+) =>
   database.runTransaction(async transaction => {
     const template = await getLatestTemplateVersion(transaction, templateId);
     if (!template) {
-      throw new AppError('template_missing', `Template ${templateId} is not stored`);
+      throw new AppError(
+        'template_missing',
+        `Template ${templateId} is not stored`,
+      );
     }
     const id = createId();
     const now = new Date().toISOString();
@@ -26,7 +32,16 @@ export const createDraft = (database, { templateId, accountId, inspectorId, occu
          id, templateId, templateVersion, accountId, inspectorId, occurrenceId,
          status, startedAt, updatedAt
        ) VALUES (?, ?, ?, ?, ?, ?, 'draft', ?, ?)`,
-      [id, templateId, template.version, accountId, inspectorId, occurrenceId, now, now],
+      [
+        id,
+        templateId,
+        template.version,
+        accountId,
+        inspectorId,
+        occurrenceId,
+        now,
+        now,
+      ],
     );
     await createBlankAnswers(transaction, id, listQuestions(template.sections));
     return id;
@@ -57,12 +72,17 @@ export const completeInspection = (database, id) =>
       );
     }
 
-    const failedAnswers = findFailedQuestions(questions, answers).map(question => ({
-      questionId: question.id,
-      note: answers[question.id].note,
-    }));
+    const failedAnswers = findFailedQuestions(questions, answers).map(
+      question => ({
+        questionId: question.id,
+        note: answers[question.id].note,
+      }),
+    );
     // The previous score is copied, because this inspection now becomes the previous one.
-    const previousInspection = await getPreviousInspection(transaction, inspection);
+    const previousInspection = await getPreviousInspection(
+      transaction,
+      inspection,
+    );
     const now = new Date().toISOString();
     await transaction.run(
       `UPDATE inspections SET status = 'completed', completedAt = ?, updatedAt = ?,

@@ -29,7 +29,9 @@ export const buildInspectionUpload = async (database, id) => {
     startedAt: inspection.startedAt,
     completedAt: inspection.completedAt,
     answers: Object.entries(inspection.answersByQuestionId)
-      .map(([questionId, answer]) => buildAnswerUpload(questionId, answer, photos))
+      .map(([questionId, answer]) =>
+        buildAnswerUpload(questionId, answer, photos),
+      )
       .filter(hasContent),
   };
 };

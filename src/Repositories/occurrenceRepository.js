@@ -1,8 +1,21 @@
 import { replaceRows } from '../Database/replaceRows';
-import { DUE_SOON_DAY_COUNT, findDueOccurrences } from '../Domain/dueOccurrences';
+import {
+  DUE_SOON_DAY_COUNT,
+  findDueOccurrences,
+} from '../Domain/dueOccurrences';
 import { IS_ASSIGNED_TO_ME } from './assigneeRepository';
 
-const COLUMNS = ['id', 'scheduleId', 'templateId', 'accountId', 'dueDate', 'assigneeResourceId', 'assigneeGroupId', 'completedAt', 'active'];
+const COLUMNS = [
+  'id',
+  'scheduleId',
+  'templateId',
+  'accountId',
+  'dueDate',
+  'assigneeResourceId',
+  'assigneeGroupId',
+  'completedAt',
+  'active',
+];
 
 export const storeOccurrences = (database, occurrences) =>
   replaceRows(database, 'occurrences', COLUMNS, occurrences);
@@ -40,4 +53,19 @@ export const listDueOccurrences = async (database, today) => {
     [today, `+${DUE_SOON_DAY_COUNT} days`],
   );
   return findDueOccurrences(occurrences, today);
+};
+
+/** Returns the id of the occurrence of a template at an account that is due by `today`, or null. */
+export const findDueOccurrenceId = async (
+  database,
+  { templateId, accountId, today },
+) => {
+  const occurrences = await listDueOccurrences(database, today);
+  const match = occurrences.find(
+    occurrence =>
+      occurrence.templateId === templateId &&
+      occurrence.accountId === accountId &&
+      occurrence.dueDate <= today,
+  );
+  return match?.id ?? null;
 };

@@ -1,6 +1,14 @@
 import { replaceRows } from '../Database/replaceRows';
 
-const COLUMNS = ['templateId', 'accountId', 'inspectionId', 'scorePercent', 'completedAt', 'inspectorName', 'failedAnswers'];
+const COLUMNS = [
+  'templateId',
+  'accountId',
+  'inspectionId',
+  'scorePercent',
+  'completedAt',
+  'inspectorName',
+  'failedAnswers',
+];
 
 // An inspection that was completed on this phone counts before the site has received it.
 const KNOWN_RESULTS = `
@@ -22,7 +30,10 @@ export const storePreviousInspections = (database, previousInspections) =>
   );
 
 /** Returns the latest `{scorePercent, completedAt, failedAnswers}`, or null if there is none. */
-export const getPreviousInspection = async (database, { templateId, accountId }) => {
+export const getPreviousInspection = async (
+  database,
+  { templateId, accountId },
+) => {
   const row = await database.getFirst(
     `SELECT scorePercent, completedAt, failedAnswers FROM (${KNOWN_RESULTS})
      WHERE templateId = ? AND accountId = ?
@@ -41,6 +52,9 @@ export const getPreviousScoresByAccountId = async (database, templateId) => {
     [templateId],
   );
   return Object.fromEntries(
-    rows.map(({ accountId, scorePercent, completedAt }) => [accountId, { scorePercent, completedAt }]),
+    rows.map(({ accountId, scorePercent, completedAt }) => [
+      accountId,
+      { scorePercent, completedAt },
+    ]),
   );
 };

@@ -2,7 +2,14 @@ import { replaceRows } from '../Database/replaceRows';
 import { listQuestions } from '../Domain/answerRules';
 
 const TEMPLATE_COLUMNS = ['id', 'name', 'version', 'active', 'updatedAt'];
-const VERSION_COLUMNS = ['templateId', 'version', 'name', 'sectionCount', 'questionCount', 'sections'];
+const VERSION_COLUMNS = [
+  'templateId',
+  'version',
+  'name',
+  'sectionCount',
+  'questionCount',
+  'sections',
+];
 
 const buildVersionRow = ({ id, version, name, sections }) => ({
   templateId: id,
@@ -19,7 +26,12 @@ const buildVersionRow = ({ id, version, name, sections }) => ({
 export const storeTemplates = (database, templates) =>
   database.runTransaction(async transaction => {
     await replaceRows(transaction, 'templates', TEMPLATE_COLUMNS, templates);
-    await replaceRows(transaction, 'templateVersions', VERSION_COLUMNS, templates.map(buildVersionRow));
+    await replaceRows(
+      transaction,
+      'templateVersions',
+      VERSION_COLUMNS,
+      templates.map(buildVersionRow),
+    );
   });
 
 /** Lists the latest version of each active template, by name. */

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import Button from '../../../Components/Button';
+import Text from '../../../Components/Text';
+import {
+  countAnsweredQuestions,
+  listQuestions,
+} from '../../../Domain/answerRules';
+import {
+  findBlockingQuestions,
+  isRequiredAnswerMissing,
+} from '../../../Domain/completion';
+import useSheet from '../../../Hooks/useSheet';
+import { formatCount } from '../../../Utils/formatNumber';
+import { showErrorToast } from '../../../Utils/toast';
+import { formatProgress } from '../inspectionLabels';
+import CompleteSheet from './CompleteSheet';
+import SaveStatus from './SaveStatus';
+import useCurrentAnswers from './useCurrentAnswers';
+
+const describeBlockingQuestions = (questions, answers) => {
+  const missingCount = questions.filter(question =>
+    isRequiredAnswerMissing(question, answers[question.id]),
+  ).length;
+  return missingCount > 0
+    ? `Answer ${formatCount(missingCount, 'required question')} first.`
+    : `Correct ${formatCount(questions.length, 'answer')} first.`;
+};
+
+const DraftFooter = ({ inspection, onBlocked }) => {
+  const completeSheet = useSheet();
+  const answers = useCurrentAnswers(inspection);
+  const questions = listQuestions(inspection.sections);
+
+  const handleCompletePress = () => {
+    const blockingQuestions = findBlockingQuestions(questions, answers);
+    if (blockingQuestions.length > 0) {
+      showErrorToast(describeBlockingQuestions(blockingQuestions, answers));
+      onBlocked(blockingQuestions[0]);
+    } else {
+      completeSheet.open();
+    }
+  };
+
+  return (
+    <>
+      <View style={styles.status}>
+        <Text variant="label">
+          {formatProgress(
+            countAnsweredQuestions(questions, answers),
+            questions.length,
+          )}
+        </Text>
+        <SaveStatus inspectionId={inspection.id} />
+      </View>
+      <Button
+        title="Complete"
+        onPress={handleCompletePress}
+        style={styles.button}
+      />
+      <CompleteSheet
+        sheet={completeSheet}
+        inspectionId={inspection.id}
+        questions={questions}
+        answers={answers}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  status: { flex: 1 },
+  button: { minWidth: '38%' },
+});
+
+export default DraftFooter;

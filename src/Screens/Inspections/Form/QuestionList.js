@@ -1,0 +1,105 @@
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import FormScrollView from '../../../Components/FormScrollView';
+import List from '../../../Components/List';
+import SectionLabel from '../../../Components/SectionLabel';
+import { spacing } from '../../../Theme/tokens';
+import { getItemKey, getItemType } from '../sectionItems';
+import SectionChips from './SectionChips';
+
+const VIEWABILITY_CONFIG = {
+  minimumViewTime: 0,
+  itemVisiblePercentThreshold: 20,
+};
+
+const buildQuestionItems = sections =>
+  sections.flatMap(({ id: sectionId, title, questions }) => [
+    { key: sectionId, type: 'heading', sectionId, title },
+    ...questions.map(question => ({
+      key: question.id,
+      type: question.type,
+      sectionId,
+      question,
+    })),
+  ]);
+
+/** The virtualised questions under chips that jump to a section. `ref` has `scrollToQuestion(id)`. */
+const QuestionList = ({
+  inspection,
+  renderQuestion,
+  header,
+  initialSectionId,
+  showProgress = false,
+  ref,
+}) => {
+  const { sections } = inspection;
+  const listRef = useRef(null);
+  const isJumpingRef = useRef(false);
+  const isMotionReduced = useReducedMotion();
+  const items = useMemo(() => buildQuestionItems(sections), [sections]);
+  const [activeSectionId, setActiveSectionId] = useState(sections[0].id);
+  const hasChips = sections.length > 1;
+
+  const scrollToItem = async (key, { animated }) => {
+    const index = items.findIndex(item => item.key === key);
+    setActiveSectionId(items[index].sectionId);
+    isJumpingRef.current = true;
+    await listRef.current.scrollToIndex({ index, animated });
+    isJumpingRef.current = false;
+  };
+
+  const jumpToSection = sectionId =>
+    scrollToItem(sectionId, { animated: false });
+
+  useImperativeHandle(ref, () => ({
+    scrollToQuestion: questionId =>
+      scrollToItem(questionId, { animated: !isMotionReduced }),
+  }));
+
+  const handleViewableItemsChanged = ({ viewableItems: [topmost] }) => {
+    // A short last section cannot reach the top, so a jump keeps the chip that was pressed.
+    if (topmost && !isJumpingRef.current) {
+      setActiveSectionId(topmost.item.sectionId);
+    }
+  };
+
+  return (
+    <>
+      {hasChips && (
+        <SectionChips
+          inspection={inspection}
+          showProgress={showProgress}
+          value={activeSectionId}
+          onChange={jumpToSection}
+        />
+      )}
+      <List
+        ref={listRef}
+        canRefresh={false}
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={({ item }) =>
+          item.question ? (
+            renderQuestion(item.question)
+          ) : (
+            <SectionLabel>{item.title}</SectionLabel>
+          )
+        }
+        renderScrollComponent={FormScrollView}
+        ListHeaderComponent={header}
+        onLoad={initialSectionId && (() => jumpToSection(initialSectionId))}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        contentContainerStyle={!hasChips && styles.belowHeader}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  belowHeader: { paddingTop: spacing.gap },
+});
+
+export default QuestionList;

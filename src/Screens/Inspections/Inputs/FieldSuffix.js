@@ -1,0 +1,31 @@
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
+import Text from '../../../Components/Text';
+import { spacing } from '../../../Theme/tokens';
+
+/** The end of a numeric field: its unit, then its buttons. */
+const FieldSuffix = ({ text, children }) => {
+  const styles = useStyles();
+
+  return (
+    <>
+      {text ? (
+        <Text color="textSecondary" numberOfLines={2} style={styles.text}>
+          {text}
+        </Text>
+      ) : null}
+      <View style={styles.buttons}>{children}</View>
+    </>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  text: { maxWidth: '40%', marginRight: spacing.md },
+  buttons: {
+    flexDirection: 'row',
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+}));
+
+export default FieldSuffix;

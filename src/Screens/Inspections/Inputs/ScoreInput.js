@@ -1,0 +1,50 @@
+import OptionButtons from '../../../Components/OptionButtons';
+import { selectOption } from '../../../Domain/answerInput';
+import { isFailed } from '../../../Domain/answerRules';
+import ScoreStepper from './ScoreStepper';
+
+const MAX_SCORE_WITH_ALL_BUTTONS = 10;
+const MAX_ROW_LENGTH = 6;
+const SHORTCUT_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+
+const buildScoreRows = maxScore => {
+  if (maxScore > MAX_SCORE_WITH_ALL_BUTTONS) {
+    return [
+      SHORTCUT_FRACTIONS.map(fraction => Math.round(fraction * maxScore)),
+    ];
+  }
+  const scores = Array.from({ length: maxScore + 1 }, (_, score) => score);
+  const middleIndex = Math.ceil(scores.length / 2);
+  return scores.length > MAX_ROW_LENGTH
+    ? [scores.slice(0, middleIndex), scores.slice(middleIndex)]
+    : [scores];
+};
+
+/** A short scale has a button for each score. A long one has five shortcuts and a field. */
+const ScoreInput = ({ question, answer, errorCode, onChange }) => (
+  <>
+    {buildScoreRows(question.maxScore).map(scores => (
+      <OptionButtons
+        key={scores[0]}
+        aria-label={question.text}
+        options={scores.map(value => ({
+          value,
+          label: String(value),
+          tone: isFailed(question, { value }) ? 'error' : 'primary',
+        }))}
+        value={answer.value}
+        onChange={value => onChange(selectOption(question, answer, value))}
+      />
+    ))}
+    {question.maxScore > MAX_SCORE_WITH_ALL_BUTTONS && (
+      <ScoreStepper
+        question={question}
+        answer={answer}
+        errorCode={errorCode}
+        onChange={onChange}
+      />
+    )}
+  </>
+);
+
+export default ScoreInput;

@@ -1,0 +1,16 @@
+import { applyInputText, getInputText } from '../../../Domain/answerInput';
+import { TEXT_LIMITS } from '../../../Domain/text';
+import LongTextField from './LongTextField';
+
+const TextAnswerInput = ({ question, answer, onChange }) => (
+  <LongTextField
+    key={question.id}
+    aria-label="Answer"
+    placeholder={answer.na ? 'Not applicable' : 'Type your answer'}
+    limits={TEXT_LIMITS.textAnswer}
+    value={getInputText(answer)}
+    onChangeText={text => onChange(applyInputText(question, answer, text))}
+  />
+);
+
+export default TextAnswerInput;

@@ -1,0 +1,31 @@
+import {
+  clearOpenDraftId,
+  getOpenDraftId,
+  setOpenDraftId,
+} from '../Repositories/openDraftRepository';
+import localApi, { createQueryFn } from './localApi';
+
+const openDraftApi = localApi.injectEndpoints({
+  endpoints: build => ({
+    // With no tags, this query is not repeated and keeps the value that it had at launch.
+    getInterruptedDraftId: build.query({
+      queryFn: createQueryFn(({ database }) => getOpenDraftId(database)),
+    }),
+    markDraftOpen: build.mutation({
+      queryFn: createQueryFn(({ database }, id) =>
+        setOpenDraftId(database, id),
+      ),
+    }),
+    // The list reloads its progress here, and not after every keystroke.
+    markDraftClosed: build.mutation({
+      queryFn: createQueryFn(({ database }) => clearOpenDraftId(database)),
+      invalidatesTags: ['Answer'],
+    }),
+  }),
+});
+
+export const {
+  useGetInterruptedDraftIdQuery,
+  useMarkDraftOpenMutation,
+  useMarkDraftClosedMutation,
+} = openDraftApi;
