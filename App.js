@@ -1,7 +1,10 @@
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import ToastHost from './src/Components/ToastHost';
 import { PlatformContext } from './src/Context/PlatformContext';
 import RootNavigator from './src/Navigation/RootNavigator';

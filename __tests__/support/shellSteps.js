@@ -1,7 +1,14 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import {
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 export const pressButton = async name => {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await userEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 };
 
 export const fillField = async (label, text) => {
@@ -29,11 +36,17 @@ export const openTab = async name => {
 export const syncNow = async () => {
   await openTab('Sync');
   await pressButton('Sync now');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Sync now', busy: true })).toBeNull());
+  await waitFor(() =>
+    expect(
+      screen.queryByRole('button', { name: 'Sync now', busy: true }),
+    ).toBeNull(),
+  );
 };
 
 export const getPendingBadgeCount = () => {
-  const badge = within(screen.getByRole('tab', { name: 'Sync' })).queryByText(/^\d+$/);
+  const badge = within(screen.getByRole('tab', { name: 'Sync' })).queryByText(
+    /^\d+$/,
+  );
   return badge ? Number(badge.props.children) : 0;
 };
 

@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+export const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
 
 // The Sync tab's name continues with its pending count.
-export const getTab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}($|,)`) });
+export const getTab = (page, name) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}($|,)`) });
 
 export const submitSignIn = async (page, { hostName, username, password }) => {
   await page.getByLabel('Host name').fill(hostName);
@@ -22,5 +24,7 @@ export const openTab = (page, name) => getTab(page, name).click();
 export const syncNow = async page => {
   await openTab(page, 'Sync');
   await getButton(page, 'Sync now').click();
-  await expect(page.getByRole('button', { name: 'Sync now', disabled: true })).toHaveCount(0);
+  await expect(
+    page.getByRole('button', { name: 'Sync now', disabled: true }),
+  ).toHaveCount(0);
 };

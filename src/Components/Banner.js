@@ -11,9 +11,18 @@ const Banner = ({ tone, icon, message, onPress }) => {
   const background = { backgroundColor: theme.colors[`${tone}Container`] };
 
   return (
-    <Container aria-live="polite" onPress={onPress} style={[styles.banner, onPress && styles.touchable, background]}>
+    <Container
+      aria-live="polite"
+      onPress={onPress}
+      style={[styles.banner, onPress && styles.touchable, background]}
+    >
       <Icon name={icon} size={18} color={tone} />
-      <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.message}>
+      <Text
+        variant="captionStrong"
+        color={tone}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {onPress && <Icon name="chevron-forward" size={18} color={tone} />}
@@ -22,7 +31,13 @@ const Banner = ({ tone, icon, message, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
   touchable: { minHeight: size.touchTarget },
   message: { flex: 1 },
 });

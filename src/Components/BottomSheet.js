@@ -32,7 +32,10 @@ const BottomSheet = ({ visible, onClose, ...contentProps }) => {
     }
   }, [visible, isMounted]);
 
-  useEffect(() => (visible ? registerOpenSheet() : undefined), [visible, registerOpenSheet]);
+  useEffect(
+    () => (visible ? registerOpenSheet() : undefined),
+    [visible, registerOpenSheet],
+  );
 
   useBackButton(visible ? onClose : null);
 
@@ -44,7 +47,12 @@ const BottomSheet = ({ visible, onClose, ...contentProps }) => {
 
   return (
     <Portal>
-      <SheetSurface visible={visible} fullHeight={displayedProps.fullHeight} onDismiss={onClose} onClosed={() => setIsMounted(false)}>
+      <SheetSurface
+        visible={visible}
+        fullHeight={displayedProps.fullHeight}
+        onDismiss={onClose}
+        onClosed={() => setIsMounted(false)}
+      >
         <SheetContent {...displayedProps} onClose={onClose} />
       </SheetSurface>
     </Portal>

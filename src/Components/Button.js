@@ -6,12 +6,26 @@ import Spinner from './Spinner';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const CONTENT_COLORS = { primary: 'onPrimary', secondary: 'primary', danger: 'onPrimary', link: 'primary' };
+const CONTENT_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  danger: 'onPrimary',
+  link: 'primary',
+};
 const SMALL_BUTTON_HIT_SLOP = { top: 6, bottom: 6 };
 
 /** Presses are ignored while the promise that `onPress` returned is pending. */
 const Button = ({
-  title, icon, variant = 'primary', compact = false, grow = false, disabled = false, loading = false, onPress, style, ...touchableProps
+  title,
+  icon,
+  variant = 'primary',
+  compact = false,
+  grow = false,
+  disabled = false,
+  loading = false,
+  onPress,
+  style,
+  ...touchableProps
 }) => {
   const styles = useStyles();
   const handlePress = useSingleFlight(() => onPress());
@@ -27,12 +41,26 @@ const Button = ({
       disabled={disabled || loading}
       hitSlop={isSmall ? SMALL_BUTTON_HIT_SLOP : undefined}
       onPress={handlePress}
-      style={[styles.button, compact && styles.compact, styles[variant], grow && styles.grow, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        styles[variant],
+        grow && styles.grow,
+        disabled && styles.disabled,
+        style,
+      ]}
       {...touchableProps}
     >
       {loading && <Spinner aria-hidden color={color} />}
-      {!loading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
-      <Text variant={isLink ? 'fieldLabel' : filledTextVariant} color={color} align={isLink ? 'left' : 'center'} style={styles.title}>
+      {!loading && icon && (
+        <Icon name={icon} size={isSmall ? 18 : 20} color={color} />
+      )}
+      <Text
+        variant={isLink ? 'fieldLabel' : filledTextVariant}
+        color={color}
+        align={isLink ? 'left' : 'center'}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touchable>

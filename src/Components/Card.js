@@ -7,11 +7,21 @@ const Card = ({ padded = true, style, ...containerProps }) => {
   const styles = useStyles();
   const Container = containerProps.onPress ? Touchable : View;
 
-  return <Container style={[styles.card, padded && styles.padded, style]} {...containerProps} />;
+  return (
+    <Container
+      style={[styles.card, padded && styles.padded, style]}
+      {...containerProps}
+    />
+  );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { backgroundColor: colors.surface, borderColor: colors.border, borderRadius: radius.card, borderWidth: 1 },
+  card: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
   padded: { padding: spacing.card },
 }));
 

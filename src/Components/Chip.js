@@ -7,10 +7,19 @@ import Touchable from './Touchable';
 const HIT_SLOP = { top: 6, bottom: 6 };
 const CHECKABLE_ROLES = ['checkbox', 'radio'];
 
-const Chip = ({ label, icon, isSelected = false, role = 'button', style, ...touchableProps }) => {
+const Chip = ({
+  label,
+  icon,
+  isSelected = false,
+  role = 'button',
+  style,
+  ...touchableProps
+}) => {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
-  const stateProps = CHECKABLE_ROLES.includes(role) ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected };
+  const stateProps = CHECKABLE_ROLES.includes(role)
+    ? { 'aria-checked': isSelected }
+    : { 'aria-selected': isSelected };
 
   return (
     <Touchable
@@ -21,7 +30,14 @@ const Chip = ({ label, icon, isSelected = false, role = 'button', style, ...touc
       {...stateProps}
       {...touchableProps}
     >
-      <Text variant="fieldLabel" color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+      <Text
+        variant="fieldLabel"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
       {icon && <Icon name={icon} size={16} color={color} />}
     </Touchable>
   );

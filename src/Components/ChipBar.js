@@ -8,14 +8,23 @@ import Chip from './Chip';
 // Leaves part of the previous chip visible, which shows that the bar scrolls.
 const SELECTED_CHIP_INSET = 96;
 
-const ChipBar = ({ options, value, onChange, style, ...accessibilityProps }) => {
+const ChipBar = ({
+  options,
+  value,
+  onChange,
+  style,
+  ...accessibilityProps
+}) => {
   const scrollRef = useRef(null);
   const chipOffsetsRef = useRef(new Map());
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     const chipOffset = chipOffsetsRef.current.get(value) ?? 0;
-    scrollRef.current.scrollTo({ x: Math.max(0, chipOffset - SELECTED_CHIP_INSET), animated: !isMotionReduced });
+    scrollRef.current.scrollTo({
+      x: Math.max(0, chipOffset - SELECTED_CHIP_INSET),
+      animated: !isMotionReduced,
+    });
   }, [value, isMotionReduced]);
 
   return (
@@ -33,10 +42,16 @@ const ChipBar = ({ options, value, onChange, style, ...accessibilityProps }) => 
         <Chip
           key={option.value}
           role="tab"
-          label={option.count === undefined ? option.label : `${option.label} ${formatNumber(option.count)}`}
+          label={
+            option.count === undefined
+              ? option.label
+              : `${option.label} ${formatNumber(option.count)}`
+          }
           icon={option.icon}
           isSelected={option.value === value}
-          onLayout={event => chipOffsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
+          onLayout={event =>
+            chipOffsetsRef.current.set(option.value, event.nativeEvent.layout.x)
+          }
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -46,7 +61,12 @@ const ChipBar = ({ options, value, onChange, style, ...accessibilityProps }) => 
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md, paddingBottom: spacing.gap },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.gap,
+  },
 });
 
 export default ChipBar;

@@ -6,10 +6,19 @@ import TextField from './TextField';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-const ConfirmActions = ({ destructive, confirmTitle, cancelTitle = 'Cancel', typedConfirmationLabel, onConfirm, onCancel }) => {
+const ConfirmActions = ({
+  destructive,
+  confirmTitle,
+  cancelTitle = 'Cancel',
+  typedConfirmationLabel,
+  onConfirm,
+  onCancel,
+}) => {
   const [typedText, setTypedText] = useState('');
   const [handleConfirm, isConfirming] = usePendingAction(onConfirm);
-  const canConfirm = !typedConfirmationLabel || typedText.trim().toUpperCase() === CONFIRMATION_WORD;
+  const canConfirm =
+    !typedConfirmationLabel ||
+    typedText.trim().toUpperCase() === CONFIRMATION_WORD;
 
   return (
     <>
@@ -25,7 +34,12 @@ const ConfirmActions = ({ destructive, confirmTitle, cancelTitle = 'Cancel', typ
         />
       ) : null}
       <ButtonRow>
-        <Button grow variant="secondary" title={cancelTitle} onPress={onCancel} />
+        <Button
+          grow
+          variant="secondary"
+          title={cancelTitle}
+          onPress={onCancel}
+        />
         <Button
           grow
           variant={destructive ? 'danger' : 'primary'}

@@ -4,12 +4,29 @@ import Text from './Text';
 
 /** With `typedConfirmationLabel`, the confirm button stays disabled until the user types DELETE. */
 const ConfirmSheet = ({
-  visible, onClose, title, message, destructive = false, icon = destructive ? 'warning-outline' : undefined, children, ...actionProps
+  visible,
+  onClose,
+  title,
+  message,
+  destructive = false,
+  icon = destructive ? 'warning-outline' : undefined,
+  children,
+  ...actionProps
 }) => (
-  <BottomSheet visible={visible} onClose={onClose} title={title} icon={icon} tone={destructive ? 'error' : 'primary'}>
+  <BottomSheet
+    visible={visible}
+    onClose={onClose}
+    title={title}
+    icon={icon}
+    tone={destructive ? 'error' : 'primary'}
+  >
     {message ? <Text color="textSecondary">{message}</Text> : null}
     {children}
-    <ConfirmActions destructive={destructive} onCancel={onClose} {...actionProps} />
+    <ConfirmActions
+      destructive={destructive}
+      onCancel={onClose}
+      {...actionProps}
+    />
   </BottomSheet>
 );
 

@@ -3,13 +3,28 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** With `fitContent`, a long value moves to its own row rather than wrap within half a row. */
-const DetailField = ({ label, value, onPress, color = onPress ? 'primary' : 'text', fitContent = false, style }) => {
+const DetailField = ({
+  label,
+  value,
+  onPress,
+  color = onPress ? 'primary' : 'text',
+  fitContent = false,
+  style,
+}) => {
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} hitSlop={5} style={[styles.field, fitContent && styles.fitContent, style]}>
-      <Text variant="caption" color="textSecondary">{label}</Text>
-      <Text variant="label" color={color}>{value}</Text>
+    <Container
+      onPress={onPress}
+      hitSlop={5}
+      style={[styles.field, fitContent && styles.fitContent, style]}
+    >
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="label" color={color}>
+        {value}
+      </Text>
     </Container>
   );
 };

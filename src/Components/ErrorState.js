@@ -6,7 +6,9 @@ const ErrorState = ({ onRetry }) => (
     tone="error"
     title="Couldn't load this"
     message="Your work is still saved on this phone. Try again, or restart the app."
-    action={onRetry && { title: 'Try again', icon: 'refresh', onPress: onRetry }}
+    action={
+      onRetry && { title: 'Try again', icon: 'refresh', onPress: onRetry }
+    }
   />
 );
 

@@ -4,12 +4,25 @@ import FieldError from './FieldError';
 import Text from './Text';
 
 /** Puts a label above a control, and its error or hint and its counter below. */
-const Field = ({ label, required = false, error, hint, counter, isOverLimit = false, style, children }) => (
+const Field = ({
+  label,
+  required = false,
+  error,
+  hint,
+  counter,
+  isOverLimit = false,
+  style,
+  children,
+}) => (
   <View style={[styles.field, style]}>
     {label ? (
       <Text variant="fieldLabel">
         {label}
-        {required && <Text variant="fieldLabel" color="error">{' *'}</Text>}
+        {required && (
+          <Text variant="fieldLabel" color="error">
+            {' *'}
+          </Text>
+        )}
       </Text>
     ) : null}
     {children}
@@ -17,9 +30,20 @@ const Field = ({ label, required = false, error, hint, counter, isOverLimit = fa
       <View style={styles.footer}>
         <View style={styles.message}>
           {error ? <FieldError message={error} /> : null}
-          {!error && hint ? <Text variant="caption" color="textSecondary">{hint}</Text> : null}
+          {!error && hint ? (
+            <Text variant="caption" color="textSecondary">
+              {hint}
+            </Text>
+          ) : null}
         </View>
-        {counter ? <Text variant="caption" color={isOverLimit ? 'error' : 'textSecondary'}>{counter}</Text> : null}
+        {counter ? (
+          <Text
+            variant="caption"
+            color={isOverLimit ? 'error' : 'textSecondary'}
+          >
+            {counter}
+          </Text>
+        ) : null}
       </View>
     ) : null}
   </View>

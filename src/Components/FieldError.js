@@ -3,9 +3,16 @@ import Icon from './Icon';
 import Text from './Text';
 
 const FieldError = ({ message, style }) => (
-  <View accessible role="alert" aria-live="polite" style={[styles.error, style]}>
+  <View
+    accessible
+    role="alert"
+    aria-live="polite"
+    style={[styles.error, style]}
+  >
     <Icon name="alert-circle" size={16} color="error" style={styles.icon} />
-    <Text variant="caption" color="error" style={styles.message}>{message}</Text>
+    <Text variant="caption" color="error" style={styles.message}>
+      {message}
+    </Text>
   </View>
 );
 

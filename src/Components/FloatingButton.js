@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import { radius, raisedShadow, spacing } from '../Theme/tokens';
 import Button from './Button';
 
-const FloatingButton = ({ icon = 'add', ...buttonProps }) => <Button icon={icon} style={styles.button} {...buttonProps} />;
+const FloatingButton = ({ icon = 'add', ...buttonProps }) => (
+  <Button icon={icon} style={styles.button} {...buttonProps} />
+);
 
 const styles = StyleSheet.create({
   button: {

@@ -9,7 +9,12 @@ const FormScrollView = scrollViewProps => {
   const footerHeight = useFooterHeight();
 
   return (
-    <KeyboardAwareScrollView {...scrollViewProps} bottomOffset={footerHeight + CARET_MARGIN} keyboardDismissMode="none" keyboardShouldPersistTaps="handled" />
+    <KeyboardAwareScrollView
+      {...scrollViewProps}
+      bottomOffset={footerHeight + CARET_MARGIN}
+      keyboardDismissMode="none"
+      keyboardShouldPersistTaps="handled"
+    />
   );
 };
 

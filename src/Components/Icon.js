@@ -4,7 +4,15 @@ import { useTheme } from '@rneui/themed';
 const Icon = ({ name, size = 20, color = 'text', style }) => {
   const { theme } = useTheme();
 
-  return <Ionicons aria-hidden name={name} size={size} color={theme.colors[color]} style={style} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={theme.colors[color]}
+      style={style}
+    />
+  );
 };
 
 export default Icon;

@@ -3,7 +3,15 @@ import { size } from '../Theme/tokens';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const IconButton = ({ icon, label, color = 'textSecondary', iconSize = 22, disabled, onPress, style }) => (
+const IconButton = ({
+  icon,
+  label,
+  color = 'textSecondary',
+  iconSize = 22,
+  disabled,
+  onPress,
+  style,
+}) => (
   <Touchable
     aria-label={label}
     disabled={disabled}
@@ -15,7 +23,12 @@ const IconButton = ({ icon, label, color = 'textSecondary', iconSize = 22, disab
 );
 
 const styles = StyleSheet.create({
-  button: { width: size.touchTarget, height: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: size.touchTarget,
+    height: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   disabled: { opacity: 0.45 },
 });
 

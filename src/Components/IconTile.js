@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { radius } from '../Theme/tokens';
 import Icon from './Icon';
 
-const IconTile = ({ icon, tone = 'primary', size = 40, round = false, style }) => {
+const IconTile = ({
+  icon,
+  tone = 'primary',
+  size = 40,
+  round = false,
+  style,
+}) => {
   const { theme } = useTheme();
   const shape = {
     width: size,

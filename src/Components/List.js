@@ -18,8 +18,17 @@ const describeNoMatches = (searchText, onClearSearch) => ({
 
 /** A FlashList with its loading, error, empty and no-match states, and pull to refresh. */
 const List = ({
-  data, isLoading = false, error, onRetry, empty, searchText = '', onClearSearch, hasFloatingButton = false, canRefresh = true,
-  contentContainerStyle, ...flashListProps
+  data,
+  isLoading = false,
+  error,
+  onRetry,
+  empty,
+  searchText = '',
+  onClearSearch,
+  hasFloatingButton = false,
+  canRefresh = true,
+  contentContainerStyle,
+  ...flashListProps
 }) => {
   if (error) {
     return <ErrorState onRetry={onRetry} />;
@@ -33,7 +42,9 @@ const List = ({
     keyboardShouldPersistTaps: 'handled',
     refreshControl: canRefresh ? <SyncRefreshControl /> : undefined,
   };
-  const emptyState = searchText.trim() ? describeNoMatches(searchText, onClearSearch) : empty;
+  const emptyState = searchText.trim()
+    ? describeNoMatches(searchText, onClearSearch)
+    : empty;
 
   if (data.length === 0 && emptyState) {
     return (
@@ -47,7 +58,11 @@ const List = ({
     <FlashList
       data={data}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        hasFloatingButton && styles.aboveFloatingButton,
+        contentContainerStyle,
+      ]}
       {...scrollProps}
       {...flashListProps}
     />

@@ -9,27 +9,65 @@ import Touchable from './Touchable';
 
 /** Draws its own part of a grouped card, so that the rows of a group can be cells of a virtualised list. */
 const ListRow = ({
-  title, titleColor = 'text', subtitle, subtitleColor = 'textSecondary', icon, tone, value, trailing, onPress, isSelected,
+  title,
+  titleColor = 'text',
+  subtitle,
+  subtitleColor = 'textSecondary',
+  icon,
+  tone,
+  value,
+  trailing,
+  onPress,
+  isSelected,
   showChevron = Boolean(onPress) && isSelected === undefined,
-  isFirst = true, isLast = true, style, children, ...accessibilityProps
+  isFirst = true,
+  isLast = true,
+  style,
+  children,
+  ...accessibilityProps
 }) => {
   const styles = useStyles();
   const Row = onPress ? Touchable : View;
-  const radioProps = isSelected === undefined ? {} : { role: 'radio', 'aria-checked': isSelected };
+  const radioProps =
+    isSelected === undefined
+      ? {}
+      : { role: 'radio', 'aria-checked': isSelected };
 
   return (
-    <View style={[styles.frame, isFirst && styles.first, isLast && styles.last, style]}>
-      <Row onPress={onPress} style={styles.row} {...radioProps} {...accessibilityProps}>
+    <View
+      style={[
+        styles.frame,
+        isFirst && styles.first,
+        isLast && styles.last,
+        style,
+      ]}
+    >
+      <Row
+        onPress={onPress}
+        style={styles.row}
+        {...radioProps}
+        {...accessibilityProps}
+      >
         {icon && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
-          <Text variant="label" color={titleColor}>{title}</Text>
-          {subtitle ? <Text variant="caption" color={subtitleColor}>{subtitle}</Text> : null}
+          <Text variant="label" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
           {children}
         </View>
         {value ? <Text color="textSecondary">{value}</Text> : null}
         {trailing}
-        {isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
-        {showChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+        {isSelected && (
+          <Icon name="checkmark-circle" size={24} color="primary" />
+        )}
+        {showChevron && (
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        )}
       </Row>
       {!isLast && <Divider style={styles.divider} />}
     </View>
@@ -37,9 +75,22 @@ const ListRow = ({
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { backgroundColor: colors.surface, borderColor: colors.border, borderLeftWidth: 1, borderRightWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  frame: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
   row: {
     minHeight: 56,
     flexDirection: 'row',

@@ -2,7 +2,9 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../Theme/tokens';
 import Spinner from './Spinner';
 
-const LoadingState = () => <Spinner aria-label="Loading" size="large" style={styles.spinner} />;
+const LoadingState = () => (
+  <Spinner aria-label="Loading" size="large" style={styles.spinner} />
+);
 
 const styles = StyleSheet.create({
   spinner: { flexGrow: 1, padding: spacing.lg },

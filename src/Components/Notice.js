@@ -4,17 +4,37 @@ import { fonts, radius, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
 
-const Notice = ({ tone = 'primary', icon, title, message, style, children, ...accessibilityProps }) => {
+const Notice = ({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  style,
+  children,
+  ...accessibilityProps
+}) => {
   const { theme } = useTheme();
   const background = { backgroundColor: theme.colors[`${tone}Container`] };
 
   return (
-    <View aria-live="polite" style={[styles.notice, background, style]} {...accessibilityProps}>
+    <View
+      aria-live="polite"
+      style={[styles.notice, background, style]}
+      {...accessibilityProps}
+    >
       <View style={styles.summary}>
         {icon && <Icon name={icon} color={tone} />}
         <View style={styles.texts}>
-          {title ? <Text variant="fieldLabel" color={tone}>{title}</Text> : null}
-          {message ? <Text variant="fieldLabel" color={tone} style={styles.message}>{message}</Text> : null}
+          {title ? (
+            <Text variant="fieldLabel" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="fieldLabel" color={tone} style={styles.message}>
+              {message}
+            </Text>
+          ) : null}
         </View>
       </View>
       {children}
@@ -23,7 +43,12 @@ const Notice = ({ tone = 'primary', icon, title, message, style, children, ...ac
 };
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.gap, paddingHorizontal: spacing.md, paddingVertical: spacing.gap, borderRadius: radius.input },
+  notice: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.gap,
+    borderRadius: radius.input,
+  },
   summary: { flexDirection: 'row', gap: spacing.gap },
   texts: { flex: 1, gap: 2 },
   message: { fontFamily: fonts.medium },

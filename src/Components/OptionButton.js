@@ -4,10 +4,22 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const OptionButton = ({ label, tone = 'primary', icon, isSelected, vertical, disabled, onPress }) => {
+const OptionButton = ({
+  label,
+  tone = 'primary',
+  icon,
+  isSelected,
+  vertical,
+  disabled,
+  onPress,
+}) => {
   const styles = useStyles();
   const { colors } = useTheme().theme;
-  const toneStyle = { borderColor: colors[tone], outlineColor: colors[tone], backgroundColor: colors[`${tone}Container`] };
+  const toneStyle = {
+    borderColor: colors[tone],
+    outlineColor: colors[tone],
+    backgroundColor: colors[`${tone}Container`],
+  };
 
   return (
     <Touchable
@@ -24,9 +36,22 @@ const OptionButton = ({ label, tone = 'primary', icon, isSelected, vertical, dis
         disabled && !isSelected && styles.disabled,
       ]}
     >
-      {vertical && <Icon name={isSelected ? 'radio-button-on' : 'radio-button-off'} color={isSelected ? tone : 'inputBorder'} />}
-      {!vertical && isSelected && icon && <Icon name={icon} size={18} color={tone} />}
-      <Text variant="label" color={isSelected ? tone : 'text'} style={styles.label}>{label}</Text>
+      {vertical && (
+        <Icon
+          name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+          color={isSelected ? tone : 'inputBorder'}
+        />
+      )}
+      {!vertical && isSelected && icon && (
+        <Icon name={icon} size={18} color={tone} />
+      )}
+      <Text
+        variant="label"
+        color={isSelected ? tone : 'text'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 };
@@ -42,7 +67,11 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   inline: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: 2 },
-  stacked: { gap: spacing.gap, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  stacked: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   selected: { outlineStyle: 'solid', outlineWidth: 1 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

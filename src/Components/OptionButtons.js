@@ -6,13 +6,29 @@ import OptionButton from './OptionButton';
 const MAX_ROW_CHARACTER_COUNT = 26;
 
 /** A group of equal-width radio buttons, stacked when `vertical` is set or the labels do not fit in a row. */
-const OptionButtons = ({ options, value, onChange, vertical = false, disabled = false, style, ...accessibilityProps }) => {
+const OptionButtons = ({
+  options,
+  value,
+  onChange,
+  vertical = false,
+  disabled = false,
+  style,
+  ...accessibilityProps
+}) => {
   const { fontScale } = useWindowDimensions();
-  const maxLabelLength = Math.max(...options.map(option => option.label.length));
-  const isStacked = vertical || maxLabelLength * options.length * fontScale > MAX_ROW_CHARACTER_COUNT;
+  const maxLabelLength = Math.max(
+    ...options.map(option => option.label.length),
+  );
+  const isStacked =
+    vertical ||
+    maxLabelLength * options.length * fontScale > MAX_ROW_CHARACTER_COUNT;
 
   return (
-    <View role="radiogroup" style={[styles.group, !isStacked && styles.row, style]} {...accessibilityProps}>
+    <View
+      role="radiogroup"
+      style={[styles.group, !isStacked && styles.row, style]}
+      {...accessibilityProps}
+    >
       {options.map(option => (
         <OptionButton
           key={String(option.value)}

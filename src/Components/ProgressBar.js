@@ -2,7 +2,12 @@ import { useTheme } from '@rneui/themed';
 import { Bar } from 'react-native-progress';
 
 // The bar is not animated, because a recycled list cell would animate from another record's value.
-const ProgressBar = ({ progress, color = 'primary', trackColor = 'border', ...viewProps }) => {
+const ProgressBar = ({
+  progress,
+  color = 'primary',
+  trackColor = 'border',
+  ...viewProps
+}) => {
   const { theme } = useTheme();
 
   return (

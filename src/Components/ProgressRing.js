@@ -6,12 +6,23 @@ import Text from './Text';
 const THICKNESS_RATIO = 0.085;
 const FONT_SIZE_RATIO = 0.2;
 
-const ProgressRing = ({ progress, label, size, color = 'primary', style, ...accessibilityProps }) => {
+const ProgressRing = ({
+  progress,
+  label,
+  size,
+  color = 'primary',
+  style,
+  ...accessibilityProps
+}) => {
   const { theme } = useTheme();
   const fontSize = Math.round(size * FONT_SIZE_RATIO);
 
   return (
-    <View accessible style={[styles.ring, { width: size, height: size }, style]} {...accessibilityProps}>
+    <View
+      accessible
+      style={[styles.ring, { width: size, height: size }, style]}
+      {...accessibilityProps}
+    >
       <Circle
         animated={false}
         progress={progress}
@@ -23,7 +34,13 @@ const ProgressRing = ({ progress, label, size, color = 'primary', style, ...acce
         unfilledColor={theme.colors.border}
         style={StyleSheet.absoluteFill}
       />
-      <Text variant="title" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.25 }}>{label}</Text>
+      <Text
+        variant="title"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {label}
+      </Text>
     </View>
   );
 };

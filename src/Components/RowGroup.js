@@ -7,7 +7,12 @@ const RowGroup = ({ children, ...viewProps }) => {
 
   return (
     <View {...viewProps}>
-      {rows.map((row, index) => cloneElement(row, { isFirst: index === 0, isLast: index === rows.length - 1 }))}
+      {rows.map((row, index) =>
+        cloneElement(row, {
+          isFirst: index === 0,
+          isLast: index === rows.length - 1,
+        }),
+      )}
     </View>
   );
 };

@@ -12,7 +12,16 @@ import ScreenHeader from './ScreenHeader';
 import StatusBanner from './StatusBanner';
 
 /** The layout of a signed-in screen: header, status banner, body and an optional fixed footer. */
-const Screen = ({ onBack, headerContent, footer, scroll = false, scrollRef, showBanner = true, children, ...headerProps }) => {
+const Screen = ({
+  onBack,
+  headerContent,
+  footer,
+  scroll = false,
+  scrollRef,
+  showBanner = true,
+  children,
+  ...headerProps
+}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -22,18 +31,29 @@ const Screen = ({ onBack, headerContent, footer, scroll = false, scrollRef, show
 
   return (
     <View style={[styles.screen, { paddingBottom }]}>
-      <ScreenHeader onBack={onBack ?? (() => navigation.goBack())} {...headerProps}>{headerContent}</ScreenHeader>
+      <ScreenHeader
+        onBack={onBack ?? (() => navigation.goBack())}
+        {...headerProps}
+      >
+        {headerContent}
+      </ScreenHeader>
       {showBanner && <StatusBanner />}
       <FooterHeightContext value={footer ? footerHeight : 0}>
         {scroll ? (
-          <FormScrollView ref={scrollRef} style={styles.body} contentContainerStyle={styles.scrollContent}>
+          <FormScrollView
+            ref={scrollRef}
+            style={styles.body}
+            contentContainerStyle={styles.scrollContent}
+          >
             {children}
           </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
       </FooterHeightContext>
-      {footer ? <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter> : null}
+      {footer ? (
+        <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>
+      ) : null}
     </View>
   );
 };
@@ -41,7 +61,12 @@ const Screen = ({ onBack, headerContent, footer, scroll = false, scrollRef, show
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  scrollContent: { flexGrow: 1, gap: spacing.gap, padding: spacing.screen, paddingTop: spacing.md },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.gap,
+    padding: spacing.screen,
+    paddingTop: spacing.md,
+  },
 }));
 
 export default Screen;

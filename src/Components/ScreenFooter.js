@@ -10,8 +10,14 @@ const ScreenFooter = ({ onHeightChange, children }) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.footer, { paddingBottom: insets.bottom }]}>
-      <View onLayout={event => onHeightChange(event.nativeEvent.layout.height)} style={styles.actions}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.footer, { paddingBottom: insets.bottom }]}
+    >
+      <View
+        onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+        style={styles.actions}
+      >
         {children}
       </View>
     </KeyboardStickyView>
@@ -19,8 +25,18 @@ const ScreenFooter = ({ onHeightChange, children }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  footer: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
 }));
 
 export default ScreenFooter;

@@ -11,7 +11,11 @@ const BACK_BUTTONS = {
   close: { icon: 'close', label: 'Cancel' },
 };
 const ICON_PROPS = { color: 'onHeader', iconSize: 24 };
-const TEXT_PROPS = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
+const TEXT_PROPS = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+};
 
 const ScreenHeader = ({ title, subtitle, back, onBack, action, children }) => {
   const styles = useStyles();
@@ -21,17 +25,36 @@ const ScreenHeader = ({ title, subtitle, back, onBack, action, children }) => {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.bar}>
         <View style={styles.side}>
-          {back && <IconButton {...BACK_BUTTONS[back]} {...ICON_PROPS} onPress={onBack} />}
+          {back && (
+            <IconButton
+              {...BACK_BUTTONS[back]}
+              {...ICON_PROPS}
+              onPress={onBack}
+            />
+          )}
         </View>
         <View style={styles.titles}>
-          <Text role="heading" variant="header" color="onHeader" {...TEXT_PROPS}>{title}</Text>
-          {subtitle ? <Text variant="caption" color="onHeaderSecondary" {...TEXT_PROPS}>{subtitle}</Text> : null}
+          <Text
+            role="heading"
+            variant="header"
+            color="onHeader"
+            {...TEXT_PROPS}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="onHeaderSecondary" {...TEXT_PROPS}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         <View style={[styles.side, styles.trailingSide]}>
           {action?.icon && <IconButton {...action} {...ICON_PROPS} />}
           {action && !action.icon && (
             <Touchable onPress={action.onPress} style={styles.textAction}>
-              <Text variant="label" color="onHeader" {...TEXT_PROPS}>{action.label}</Text>
+              <Text variant="label" color="onHeader" {...TEXT_PROPS}>
+                {action.label}
+              </Text>
             </Touchable>
           )}
         </View>
@@ -43,11 +66,20 @@ const ScreenHeader = ({ title, subtitle, back, onBack, action, children }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
-  bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  bar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+  },
   side: { minWidth: 52 },
   trailingSide: { alignItems: 'flex-end' },
   titles: { flex: 1, gap: 2 },
-  textAction: { minHeight: size.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  textAction: {
+    minHeight: size.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 }));
 

@@ -1,10 +1,22 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import { TextInput, View } from 'react-native';
-import { BAR_MAX_FONT_SCALE, radius, size, spacing, typography } from '../Theme/tokens';
+import {
+  BAR_MAX_FONT_SCALE,
+  radius,
+  size,
+  spacing,
+  typography,
+} from '../Theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-const SearchPill = ({ value, onChangeText, placeholder, onSurface = false, style }) => {
+const SearchPill = ({
+  value,
+  onChangeText,
+  placeholder,
+  onSurface = false,
+  style,
+}) => {
   const styles = useStyles();
   const { theme } = useTheme();
   const textColor = onSurface ? 'text' : 'onHeader';
@@ -29,7 +41,13 @@ const SearchPill = ({ value, onChangeText, placeholder, onSurface = false, style
         style={[styles.input, { color: theme.colors[textColor] }]}
       />
       {value ? (
-        <IconButton icon="close-circle" iconSize={20} label="Clear search text" color={hintColor} onPress={() => onChangeText('')} />
+        <IconButton
+          icon="close-circle"
+          iconSize={20}
+          label="Clear search text"
+          color={hintColor}
+          onPress={() => onChangeText('')}
+        />
       ) : null}
     </View>
   );
@@ -45,7 +63,13 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.headerControl,
   },
   onSurface: { backgroundColor: colors.background },
-  input: { ...typography.input, flex: 1, minWidth: 0, height: size.touchTarget, paddingHorizontal: spacing.sm },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    height: size.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
 }));
 
 export default SearchPill;

@@ -3,7 +3,12 @@ import { spacing } from '../Theme/tokens';
 import Text from './Text';
 
 const SectionLabel = ({ style, children }) => (
-  <Text role="heading" variant="captionStrong" color="textSecondary" style={[styles.label, style]}>
+  <Text
+    role="heading"
+    variant="captionStrong"
+    color="textSecondary"
+    style={[styles.label, style]}
+  >
     {children}
   </Text>
 );

@@ -5,15 +5,31 @@ import IconButton from './IconButton';
 import IconTile from './IconTile';
 import Text from './Text';
 
-const SheetContent = ({ title, icon, tone, fullHeight = false, onClose, children }) => {
-  const heading = title ? <Text role="heading" variant="title" style={styles.shrink}>{title}</Text> : null;
+const SheetContent = ({
+  title,
+  icon,
+  tone,
+  fullHeight = false,
+  onClose,
+  children,
+}) => {
+  const heading = title ? (
+    <Text role="heading" variant="title" style={styles.shrink}>
+      {title}
+    </Text>
+  ) : null;
 
   if (fullHeight) {
     return (
       <View role="dialog" aria-label={title} style={styles.fill}>
         <View style={styles.titleBar}>
           {heading}
-          <IconButton icon="close" iconSize={24} label="Cancel" onPress={onClose} />
+          <IconButton
+            icon="close"
+            iconSize={24}
+            label="Cancel"
+            onPress={onClose}
+          />
         </View>
         {children}
       </View>
@@ -22,7 +38,10 @@ const SheetContent = ({ title, icon, tone, fullHeight = false, onClose, children
 
   return (
     <View role="dialog" aria-label={title} style={styles.shrink}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {icon && <IconTile icon={icon} tone={tone} />}
         {heading}
         {children}

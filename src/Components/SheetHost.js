@@ -16,7 +16,11 @@ const SheetHost = ({ children }) => {
     <SheetHostContext value={registerOpenSheet}>
       <View style={styles.fill}>
         <PortalProvider>
-          <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.fill}>
+          <View
+            aria-hidden={openSheetCount > 0}
+            collapsable={false}
+            style={styles.fill}
+          >
             {children}
           </View>
         </PortalProvider>

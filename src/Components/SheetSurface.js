@@ -9,7 +9,13 @@ const FULL_HEIGHT_RATIO = 0.86;
 const BACKDROP_PROPS = { role: 'button', 'aria-label': 'Dismiss sheet' };
 
 /** Slides in on mount. `onDismiss` reports a swipe or a backdrop press, and `onClosed` the end of the closing animation. */
-const SheetSurface = ({ visible, fullHeight, onDismiss, onClosed, children }) => {
+const SheetSurface = ({
+  visible,
+  fullHeight,
+  onDismiss,
+  onClosed,
+  children,
+}) => {
   const styles = useStyles();
   const { theme } = useTheme();
   const frame = useSafeAreaFrame();
@@ -24,7 +30,11 @@ const SheetSurface = ({ visible, fullHeight, onDismiss, onClosed, children }) =>
   }, [visible]);
 
   return (
-    <View aria-hidden={!visible} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+    <View
+      aria-hidden={!visible}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+    >
       <ActionSheet
         ref={sheetRef}
         // The pan gesture would take the scrolling of a full-height sheet's list.
@@ -35,7 +45,10 @@ const SheetSurface = ({ visible, fullHeight, onDismiss, onClosed, children }) =>
         overlayColor={theme.colors.scrim}
         defaultOverlayOpacity={0.55}
         backdropProps={BACKDROP_PROPS}
-        containerStyle={[styles.sheet, fullHeight && { height: frame.height * FULL_HEIGHT_RATIO }]}
+        containerStyle={[
+          styles.sheet,
+          fullHeight && { height: frame.height * FULL_HEIGHT_RATIO },
+        ]}
         indicatorStyle={styles.handle}
         onBeforeClose={() => visible && onDismiss()}
         onClose={onClosed}
@@ -49,8 +62,19 @@ const SheetSurface = ({ visible, fullHeight, onDismiss, onClosed, children }) =>
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  sheet: { maxWidth: 600, backgroundColor: colors.surface, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  handle: { width: 40, height: 4, marginTop: spacing.sm, marginBottom: 0, backgroundColor: colors.border },
+  sheet: {
+    maxWidth: 600,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: 0,
+    backgroundColor: colors.border,
+  },
   touchBlocker: { position: 'absolute', inset: 0, zIndex: 1000 },
 }));
 

@@ -11,14 +11,29 @@ const Tag = ({ label, tone = 'neutral', icon, plain = false, style }) => {
   return (
     <View style={[styles.tag, !plain && [styles.filled, background], style]}>
       {icon && <Icon name={icon} size={plain ? 16 : 13} color={tone} />}
-      <Text variant={plain ? 'caption' : 'tag'} color={tone} style={styles.label}>{label}</Text>
+      <Text
+        variant={plain ? 'caption' : 'tag'}
+        color={tone}
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
-  filled: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.tag },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+  },
+  filled: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.tag,
+  },
   label: { flexShrink: 1 },
 });
 

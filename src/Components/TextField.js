@@ -11,8 +11,22 @@ import InputFrame from './InputFrame';
 
 /** `maxCount` adds a counter. It does not truncate, so pasted text is never lost. */
 const TextField = ({
-  label, required, error, hint, icon, maxCount, multiline = false, minHeight = size.touchTarget, variant, trailing,
-  secureTextEntry = false, value, onFocus, onBlur, style, ...inputProps
+  label,
+  required,
+  error,
+  hint,
+  icon,
+  maxCount,
+  multiline = false,
+  minHeight = size.touchTarget,
+  variant,
+  trailing,
+  secureTextEntry = false,
+  value,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
 }) => {
   const styles = useStyles();
   const { theme } = useTheme();
@@ -36,11 +50,18 @@ const TextField = ({
       required={required}
       error={error}
       hint={hint}
-      counter={maxCount && `${formatNumber(characterCount)} / ${formatNumber(maxCount)}`}
+      counter={
+        maxCount &&
+        `${formatNumber(characterCount)} / ${formatNumber(maxCount)}`
+      }
       isOverLimit={characterCount > maxCount}
       style={style}
     >
-      <InputFrame variant={variant} isFocused={isFocused} hasError={Boolean(error)}>
+      <InputFrame
+        variant={variant}
+        isFocused={isFocused}
+        hasError={Boolean(error)}
+      >
         {icon && <Icon name={icon} color="textSecondary" style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -71,8 +92,20 @@ const TextField = ({
 
 const useStyles = makeStyles(({ colors }) => ({
   icon: { marginLeft: spacing.md, marginRight: -2 },
-  input: { ...typography.input, flex: 1, minWidth: 0, paddingHorizontal: spacing.md, color: colors.text },
-  multiline: { maxHeight: 240, lineHeight: 22, paddingTop: 13, paddingBottom: 13, textAlignVertical: 'top' },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: spacing.md,
+    color: colors.text,
+  },
+  multiline: {
+    maxHeight: 240,
+    lineHeight: 22,
+    paddingTop: 13,
+    paddingBottom: 13,
+    textAlignVertical: 'top',
+  },
 }));
 
 export default TextField;

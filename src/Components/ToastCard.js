@@ -13,7 +13,9 @@ const ICONS_BY_TYPE = {
 const ToastCard = ({ type, message, isVisible }) => (
   <Card aria-hidden={!isVisible} style={styles.toast}>
     <Icon {...ICONS_BY_TYPE[type]} size={24} />
-    <Text variant="fieldLabel" style={styles.message}>{message}</Text>
+    <Text variant="fieldLabel" style={styles.message}>
+      {message}
+    </Text>
   </Card>
 );
 

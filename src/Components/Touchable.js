@@ -1,7 +1,11 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 const Touchable = ({ style, ...pressableProps }) => (
-  <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...pressableProps} />
+  <Pressable
+    role="button"
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+    {...pressableProps}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -1,7 +1,10 @@
 import ConfirmSheet from './ConfirmSheet';
 
 /** `guard` is the result of useUnsavedChangesGuard. */
-const UnsavedChangesSheet = ({ guard, message = "What you entered here hasn't been saved." }) => (
+const UnsavedChangesSheet = ({
+  guard,
+  message = "What you entered here hasn't been saved.",
+}) => (
   <ConfirmSheet
     destructive
     visible={guard.isConfirming}

@@ -9,10 +9,13 @@ const useBackButton = onPress => {
       if (!onPress) {
         return undefined;
       }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onPress();
-        return true;
-      });
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onPress();
+          return true;
+        },
+      );
       return () => subscription.remove();
     }, [onPress]),
   );

@@ -13,7 +13,9 @@ const useSyncNow = ({ recordId, showsErrorToast = true } = {}) => {
   const navigation = useNavigation();
 
   return async () => {
-    const outcome = await dispatch(recordId ? retryRecord(recordId) : syncNow());
+    const outcome = await dispatch(
+      recordId ? retryRecord(recordId) : syncNow(),
+    );
     const { errorCode } = outcome;
     if (errorCode === 'password_required') {
       navigation.navigate('Reauthenticate');

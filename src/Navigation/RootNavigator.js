@@ -8,6 +8,7 @@ import FirstSyncScreen from '../Screens/Auth/FirstSyncScreen';
 import ReauthenticateScreen from '../Screens/Auth/ReauthenticateScreen';
 import SignInScreen from '../Screens/Auth/SignInScreen';
 import { inspectionRoutes } from '../Screens/Inspections/routes';
+import { photoRoutes } from '../Screens/Photos/routes';
 import SyncHistoryScreen from '../Screens/Sync/SyncHistoryScreen';
 import { workOrderRoutes } from '../Screens/WorkOrders/routes';
 import { selectProfile } from '../Store/sessionSlice';
@@ -17,15 +18,22 @@ import useNavigationTheme from './useNavigationTheme';
 
 const Stack = createStackNavigator();
 
-const reauthenticateRoute = { name: 'Reauthenticate', component: ReauthenticateScreen };
+const reauthenticateRoute = {
+  name: 'Reauthenticate',
+  component: ReauthenticateScreen,
+};
 
 const ROUTES_BY_SESSION_STAGE = {
   signedOut: [{ name: 'SignIn', component: SignInScreen }],
-  firstSync: [{ name: 'FirstSync', component: FirstSyncScreen }, reauthenticateRoute],
+  firstSync: [
+    { name: 'FirstSync', component: FirstSyncScreen },
+    reauthenticateRoute,
+  ],
   ready: [
     { name: 'Home', component: HomeTabs },
     ...inspectionRoutes,
     ...workOrderRoutes,
+    ...photoRoutes,
     { name: 'SyncHistory', component: SyncHistoryScreen },
     reauthenticateRoute,
   ],
@@ -44,12 +52,19 @@ const RootNavigator = () => {
   const sessionStage = useSelector(selectSessionStage);
   const navigationTheme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
-  const screenOptions = { headerShown: false, cardStyle: styles.card, animation: isMotionReduced ? 'none' : undefined };
+  const screenOptions = {
+    headerShown: false,
+    cardStyle: styles.card,
+    animation: isMotionReduced ? 'none' : undefined,
+  };
 
   return (
     // The key unmounts the signed-in screens at sign-out, before they can render without a profile.
     <NavigationContainer key={sessionStage} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={screenOptions} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenLayout={renderScreenLayout}
+      >
         {ROUTES_BY_SESSION_STAGE[sessionStage].map(route => (
           <Stack.Screen key={route.name} {...route} />
         ))}

@@ -30,7 +30,12 @@ const TabBar = ({ state, navigation, insets }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+  },
 }));
 
 export default TabBar;

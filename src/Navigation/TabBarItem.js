@@ -15,19 +15,35 @@ const TabBarItem = ({ label, icon, pendingCount = 0, isSelected, onPress }) => {
   return (
     <Touchable
       role="tab"
-      aria-label={pendingCount > 0 ? `${label}, ${formatNumber(pendingCount)} waiting to upload` : label}
+      aria-label={
+        pendingCount > 0
+          ? `${label}, ${formatNumber(pendingCount)} waiting to upload`
+          : label
+      }
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
     >
-      <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-      <Text variant="tag" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={24}
+        color={color}
+      />
+      <Text
+        variant="tag"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
       {pendingCount > 0 && (
         <View style={styles.badge}>
           <Text variant="tag" color="onAccent" allowFontScaling={false}>
-            {pendingCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : pendingCount}
+            {pendingCount > MAX_BADGE_COUNT
+              ? `${MAX_BADGE_COUNT}+`
+              : pendingCount}
           </Text>
         </View>
       )}

@@ -8,7 +8,10 @@ const useNavigationTheme = () => {
 
   return useMemo(() => {
     const baseTheme = theme.mode === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: theme.colors.background } };
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, background: theme.colors.background },
+    };
   }, [theme]);
 };
 

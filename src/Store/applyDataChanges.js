@@ -19,11 +19,17 @@ const TAGS_BY_DATA_NAME = {
 };
 
 /** Refreshes what the store holds of the data that sync reports as changed. */
-const applyDataChanges = dataNames => async (dispatch, _getState, { database }) => {
-  dispatch(localApi.util.invalidateTags(dataNames.flatMap(dataName => TAGS_BY_DATA_NAME[dataName])));
-  if (dataNames.includes('profile')) {
-    dispatch(setProfile(await getProfile(database)));
-  }
-};
+const applyDataChanges =
+  dataNames =>
+  async (dispatch, _getState, { database }) => {
+    dispatch(
+      localApi.util.invalidateTags(
+        dataNames.flatMap(dataName => TAGS_BY_DATA_NAME[dataName]),
+      ),
+    );
+    if (dataNames.includes('profile')) {
+      dispatch(setProfile(await getProfile(database)));
+    }
+  };
 
 export default applyDataChanges;

@@ -22,7 +22,9 @@ const subscribeToServices = ({ dispatch }, { platform, sync }) => {
     () => appStateSubscription.remove(),
     platform.network.subscribe(network => dispatch(setNetworkState(network))),
     sync.subscribeToStatus(() => dispatch(setSyncStatus(sync.getStatus()))),
-    sync.subscribeToDataChanges(dataNames => dispatch(applyDataChanges(dataNames))),
+    sync.subscribeToDataChanges(dataNames =>
+      dispatch(applyDataChanges(dataNames)),
+    ),
   ];
 };
 

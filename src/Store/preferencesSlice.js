@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { getSetting, setSetting } from '../Repositories/settingsRepository';
-import { clearProfile } from './sessionSlice';
 
 const APPEARANCE_KEY = 'appearance';
 const initialState = { appearance: 'system' };
@@ -13,8 +12,6 @@ const preferencesSlice = createSlice({
       state.appearance = appearance;
     },
   },
-  // Sign-out deletes the database, and the stored preferences with it.
-  extraReducers: builder => builder.addCase(clearProfile, () => initialState),
   selectors: {
     selectAppearance: state => state.appearance,
   },
@@ -23,14 +20,18 @@ const preferencesSlice = createSlice({
 const { setAppearance } = preferencesSlice.actions;
 export const { selectAppearance } = preferencesSlice.selectors;
 
-export const loadPreferences = () => async (dispatch, _getState, { database }) => {
-  const appearance = await getSetting(database, APPEARANCE_KEY);
-  dispatch(setAppearance(appearance ?? initialState.appearance));
-};
+export const loadPreferences =
+  () =>
+  async (dispatch, _getState, { database }) => {
+    const appearance = await getSetting(database, APPEARANCE_KEY);
+    dispatch(setAppearance(appearance ?? initialState.appearance));
+  };
 
-export const saveAppearance = appearance => async (dispatch, _getState, { database }) => {
-  dispatch(setAppearance(appearance));
-  await setSetting(database, APPEARANCE_KEY, appearance);
-};
+export const saveAppearance =
+  appearance =>
+  async (dispatch, _getState, { database }) => {
+    dispatch(setAppearance(appearance));
+    await setSetting(database, APPEARANCE_KEY, appearance);
+  };
 
 export default preferencesSlice;

@@ -22,20 +22,26 @@ export const { selectProfile } = sessionSlice.selectors;
 
 // These are plain thunks, because createAsyncThunk would copy the password into its actions.
 
-export const signIn = credentials => async (dispatch, _getState, { session, sync }) => {
-  const profile = await session.signIn(credentials);
-  await sync.start();
-  dispatch(setProfile(profile));
-};
+export const signIn =
+  credentials =>
+  async (dispatch, _getState, { session, sync }) => {
+    const profile = await session.signIn(credentials);
+    await sync.start();
+    dispatch(setProfile(profile));
+  };
 
-export const reauthenticate = password => async (dispatch, _getState, { session }) => {
-  dispatch(setProfile(await session.reauthenticate(password)));
-};
+export const reauthenticate =
+  password =>
+  async (dispatch, _getState, { session }) => {
+    dispatch(setProfile(await session.reauthenticate(password)));
+  };
 
-export const signOut = () => async (dispatch, _getState, { session }) => {
-  await session.signOut();
-  dispatch(clearProfile());
-  dispatch(localApi.util.resetApiState());
-};
+export const signOut =
+  () =>
+  async (dispatch, _getState, { session }) => {
+    await session.signOut();
+    dispatch(clearProfile());
+    dispatch(localApi.util.resetApiState());
+  };
 
 export default sessionSlice;

@@ -1,5 +1,9 @@
 import { listConflictNotices } from '../Repositories/conflictNoticeRepository';
-import { countDrafts, countPendingRecords, listPendingRecords } from '../Repositories/pendingRecordRepository';
+import {
+  countDrafts,
+  countPendingRecords,
+  listPendingRecords,
+} from '../Repositories/pendingRecordRepository';
 import { listSyncLogs } from '../Repositories/syncLogRepository';
 import localApi, { createQueryFn } from './localApi';
 
@@ -24,10 +28,17 @@ const syncEndpoints = localApi.injectEndpoints({
       providesTags: ['SyncSummary'],
     }),
     discardRecord: build.mutation({
-      queryFn: createQueryFn(({ sync }, { recordType, recordId }) => sync.discardRecord({ recordType, recordId })),
+      queryFn: createQueryFn(({ sync }, { recordType, recordId }) =>
+        sync.discardRecord({ recordType, recordId }),
+      ),
       invalidatesTags: ['Inspection', 'Occurrence', 'WorkOrder', 'Photo'],
     }),
   }),
 });
 
-export const { useGetUnsyncedCountsQuery, useGetSyncOverviewQuery, useListSyncLogsQuery, useDiscardRecordMutation } = syncEndpoints;
+export const {
+  useGetUnsyncedCountsQuery,
+  useGetSyncOverviewQuery,
+  useListSyncLogsQuery,
+  useDiscardRecordMutation,
+} = syncEndpoints;

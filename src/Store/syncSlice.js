@@ -24,11 +24,23 @@ const syncSlice = createSlice({
 
 export const { setSyncStatus, setNetworkState } = syncSlice.actions;
 export const {
-  selectSyncStatus, selectIsSyncing, selectIsFirstSyncDone, selectIsPasswordRequired, selectSyncErrorCode, selectIsConnected, selectConnectionType,
+  selectSyncStatus,
+  selectIsSyncing,
+  selectIsFirstSyncDone,
+  selectIsPasswordRequired,
+  selectSyncErrorCode,
+  selectIsConnected,
+  selectConnectionType,
 } = syncSlice.selectors;
 
-export const syncNow = () => (_dispatch, _getState, { sync }) => sync.syncNow();
+export const syncNow =
+  () =>
+  (_dispatch, _getState, { sync }) =>
+    sync.syncNow();
 
-export const retryRecord = recordId => (_dispatch, _getState, { sync }) => sync.retryRecord(recordId);
+export const retryRecord =
+  recordId =>
+  (_dispatch, _getState, { sync }) =>
+    sync.retryRecord(recordId);
 
 export default syncSlice;

@@ -5,7 +5,9 @@ import AppThemeProvider from './AppThemeProvider';
 const PreferredThemeProvider = ({ children }) => {
   const appearance = useSelector(selectAppearance);
 
-  return <AppThemeProvider appearance={appearance}>{children}</AppThemeProvider>;
+  return (
+    <AppThemeProvider appearance={appearance}>{children}</AppThemeProvider>
+  );
 };
 
 export default PreferredThemeProvider;

@@ -1,4 +1,12 @@
-export const spacing = { xs: 4, sm: 8, gap: 10, md: 12, card: 14, screen: 16, lg: 24 };
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  gap: 10,
+  md: 12,
+  card: 14,
+  screen: 16,
+  lg: 24,
+};
 
 export const radius = { tag: 6, input: 10, card: 12, sheet: 20, pill: 999 };
 
@@ -15,8 +23,18 @@ export const fonts = {
 };
 
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
-  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  display: {
+    fontFamily: fonts.bold,
+    fontSize: 30,
+    lineHeight: 36,
+    letterSpacing: -0.6,
+  },
+  title: {
+    fontFamily: fonts.bold,
+    fontSize: 22,
+    lineHeight: 28,
+    letterSpacing: -0.3,
+  },
   header: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   cardTitle: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 21 },

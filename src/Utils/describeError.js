@@ -1,12 +1,14 @@
 const CONNECTION_ERROR_MESSAGES = {
   offline: "You're offline. Connect to Wi-Fi or cellular and try again.",
-  site_unreachable: "Can't reach the site. Check your connection and try again.",
+  site_unreachable:
+    "Can't reach the site. Check your connection and try again.",
   site_not_found: 'Site not found. Check the host name and your connection.',
   timeout: 'The site took too long to answer. Try again.',
   server_error: 'The site had a problem. Try again in a moment.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   password_required: 'Your session has expired. Enter your password to sync.',
-  subscription_ended: 'Your organisation has no active subscription. Contact your administrator.',
+  subscription_ended:
+    'Your organisation has no active subscription. Contact your administrator.',
 };
 
 const RECORD_ERROR_MESSAGES = {
@@ -20,8 +22,10 @@ const RECORD_ERROR_MESSAGES = {
 
 /** Returns the user's message for the error code of a sign-in or of a whole sync run. */
 export const describeConnectionError = errorCode =>
-  CONNECTION_ERROR_MESSAGES[errorCode] ?? 'Something went wrong on this phone. Check its free storage and try again.';
+  CONNECTION_ERROR_MESSAGES[errorCode] ??
+  'Something went wrong on this phone. Check its free storage and try again.';
 
 /** Returns the user's message for a record's `syncError` code. Other refusals quote `siteMessage`, if there is one. */
 export const describeRecordError = (errorCode, siteMessage) =>
-  RECORD_ERROR_MESSAGES[errorCode] ?? `The site didn't accept this. ${siteMessage ?? ''}`.trim();
+  RECORD_ERROR_MESSAGES[errorCode] ??
+  `The site didn't accept this. ${siteMessage ?? ''}`.trim();

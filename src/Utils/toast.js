@@ -9,8 +9,11 @@ const showToast = (type, message, visibilityTime) => {
   AccessibilityInfo.announceForAccessibility(message);
 };
 
-export const showSuccessToast = message => showToast('success', message, SHORT_DURATION_MS);
+export const showSuccessToast = message =>
+  showToast('success', message, SHORT_DURATION_MS);
 
-export const showInfoToast = message => showToast('info', message, LONG_DURATION_MS);
+export const showInfoToast = message =>
+  showToast('info', message, LONG_DURATION_MS);
 
-export const showErrorToast = message => showToast('error', message, LONG_DURATION_MS);
+export const showErrorToast = message =>
+  showToast('error', message, LONG_DURATION_MS);

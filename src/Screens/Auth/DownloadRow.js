@@ -20,11 +20,19 @@ const DownloadRow = ({ download, ...rowProps }) => (
   <ListRow
     accessible
     subtitle={describeDownload(download)}
-    trailing={download?.isDone && <Icon name="checkmark-circle" size={24} color="success" />}
+    trailing={
+      download?.isDone && (
+        <Icon name="checkmark-circle" size={24} color="success" />
+      )
+    }
     {...rowProps}
   >
     {download && !download.isDone && (
-      <ProgressBar aria-label={rowProps.title} progress={getDownloadProgress(download)} style={styles.progressBar} />
+      <ProgressBar
+        aria-label={rowProps.title}
+        progress={getDownloadProgress(download)}
+        style={styles.progressBar}
+      />
     )}
   </ListRow>
 );

@@ -29,13 +29,24 @@ const FirstSyncScreen = () => {
 
   const failureActions = (
     <>
-      <Button grow variant="secondary" title="Sign out" onPress={signOutSheet.open} />
+      <Button
+        grow
+        variant="secondary"
+        title="Sign out"
+        onPress={signOutSheet.open}
+      />
       <Button grow title="Retry" icon="refresh" onPress={syncNow} />
     </>
   );
 
   return (
-    <Screen scroll title="First sync" subtitle={profile.hostName} showBanner={false} footer={hasFailed && failureActions}>
+    <Screen
+      scroll
+      title="First sync"
+      subtitle={profile.hostName}
+      showBanner={false}
+      footer={hasFailed && failureActions}
+    >
       <View style={styles.summary}>
         <ProgressRing
           role="progressbar"
@@ -50,26 +61,50 @@ const FirstSyncScreen = () => {
           style={styles.ring}
         />
         <Text role="heading" variant="title" align="center">
-          {hasFailed ? "The download didn't finish" : 'Getting ready to work offline'}
+          {hasFailed
+            ? "The download didn't finish"
+            : 'Getting ready to work offline'}
         </Text>
         <Text color="textSecondary" align="center">
-          {hasFailed ? 'Retry continues where it stopped.' : 'This happens once. Keep the app open.'}
+          {hasFailed
+            ? 'Retry continues where it stopped.'
+            : 'This happens once. Keep the app open.'}
         </Text>
       </View>
       {hasFailed && <ConnectionErrorNotice errorCode={errorCode} />}
       <RowGroup>
         {FIRST_SYNC_ENTITIES.map(({ name, title, icon }) => (
-          <DownloadRow key={name} title={title} icon={icon} download={status.downloads[name]} />
+          <DownloadRow
+            key={name}
+            title={title}
+            icon={icon}
+            download={status.downloads[name]}
+          />
         ))}
       </RowGroup>
-      {!hasFailed && <Button variant="link" title="Sign out" onPress={signOutSheet.open} style={styles.signOutLink} />}
-      <SignOutSheet visible={signOutSheet.visible} onClose={signOutSheet.close} />
+      {!hasFailed && (
+        <Button
+          variant="link"
+          title="Sign out"
+          onPress={signOutSheet.open}
+          style={styles.signOutLink}
+        />
+      )}
+      <SignOutSheet
+        visible={signOutSheet.visible}
+        onClose={signOutSheet.close}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg, paddingBottom: spacing.card },
+  summary: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.card,
+  },
   ring: { marginBottom: spacing.card },
   signOutLink: { alignSelf: 'center' },
 });

@@ -36,13 +36,23 @@ const ReauthenticateScreen = ({ navigation }) => {
       title="Session expired"
       back="close"
       showBanner={false}
-      footer={<Button grow title="Continue sync" loading={isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          grow
+          title="Continue sync"
+          loading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <Card style={styles.card}>
         <IconTile icon="key-outline" />
-        <Text role="heading" variant="title">Enter your password</Text>
+        <Text role="heading" variant="title">
+          Enter your password
+        </Text>
         <Text color="textSecondary">
-          The site needs it again before you can sync. Your work is saved on this phone and uploads straight after.
+          The site needs it again before you can sync. Your work is saved on
+          this phone and uploads straight after.
         </Text>
         <Divider />
         <DetailGrid>

@@ -13,22 +13,34 @@ import useCredentialsForm from './useCredentialsForm';
 
 const HOST_NAME_RULES = {
   required: "Enter your organisation's host name.",
-  validate: text => parseHostName(text) !== null || 'Enter a host name like ops.example.com.',
+  validate: text =>
+    parseHostName(text) !== null || 'Enter a host name like ops.example.com.',
 };
-const USERNAME_RULES = { validate: text => text.trim() !== '' || 'Enter your user name.' };
-const IDENTIFIER_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, returnKeyType: 'next', submitBehavior: 'submit' };
+const USERNAME_RULES = {
+  validate: text => text.trim() !== '' || 'Enter your user name.',
+};
+const IDENTIFIER_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+};
 
 const SignInForm = () => {
   const dispatch = useDispatch();
-  const { control, setFocus, submitForm, isSubmitting, errorCode } = useCredentialsForm({
-    defaultValues: { hostName: '', username: '', password: '' },
-    wrongCredentialsMessage: 'Wrong user name or password.',
-    onSubmit: values => dispatch(signIn({ ...values, username: values.username.trim() })),
-  });
+  const { control, setFocus, submitForm, isSubmitting, errorCode } =
+    useCredentialsForm({
+      defaultValues: { hostName: '', username: '', password: '' },
+      wrongCredentialsMessage: 'Wrong user name or password.',
+      onSubmit: values =>
+        dispatch(signIn({ ...values, username: values.username.trim() })),
+    });
 
   return (
     <Card style={styles.card}>
-      <Text role="heading" variant="title">Sign in</Text>
+      <Text role="heading" variant="title">
+        Sign in
+      </Text>
       <FormTextField
         control={control}
         name="hostName"
@@ -52,7 +64,12 @@ const SignInForm = () => {
       />
       <PasswordField control={control} onSubmitEditing={submitForm} />
       {errorCode && <ConnectionErrorNotice errorCode={errorCode} />}
-      <Button title="Sign in" loading={isSubmitting} onPress={submitForm} style={styles.button} />
+      <Button
+        title="Sign in"
+        loading={isSubmitting}
+        onPress={submitForm}
+        style={styles.button}
+      />
     </Card>
   );
 };

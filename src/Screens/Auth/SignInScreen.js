@@ -15,16 +15,26 @@ const SignInScreen = () => {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <FormScrollView bounces={false} style={styles.scrollView} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+      <FormScrollView
+        bounces={false}
+        style={styles.scrollView}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
         <View style={styles.brand}>
           <Logo />
-          <Text variant="display" color="onHeader" style={styles.productName}>Walkdown</Text>
-          <Text color="onHeaderSecondary" align="center">Inspections and work orders, anywhere</Text>
+          <Text variant="display" color="onHeader" style={styles.productName}>
+            Walkdown
+          </Text>
+          <Text color="onHeaderSecondary" align="center">
+            Inspections and work orders, anywhere
+          </Text>
         </View>
         <View style={styles.content}>
           <SignInForm />
           <Text variant="caption" color="textSecondary" align="center">
-            {'Your administrator can give you the host name.\nThe first sign-in needs a connection.'}
+            {
+              'Your administrator can give you the host name.\nThe first sign-in needs a connection.'
+            }
           </Text>
         </View>
       </FormScrollView>
@@ -35,9 +45,23 @@ const SignInScreen = () => {
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   scrollView: { flex: 1, backgroundColor: colors.background },
-  brand: { alignItems: 'center', paddingHorizontal: spacing.screen, paddingTop: 40, paddingBottom: FORM_OVERLAP + 40, backgroundColor: colors.header },
+  brand: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.screen,
+    paddingTop: 40,
+    paddingBottom: FORM_OVERLAP + 40,
+    backgroundColor: colors.header,
+  },
   productName: { marginTop: spacing.card, marginBottom: 2 },
-  content: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: 20, marginTop: -FORM_OVERLAP, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  content: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    gap: 20,
+    marginTop: -FORM_OVERLAP,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
 }));
 
 export default SignInScreen;

@@ -25,15 +25,35 @@ const SignOutSheet = ({ visible, onClose }) => {
     }
   });
 
-  const handleConfirm = () => dispatch(signOut()).catch(() => showErrorToast("Couldn't sign out. Restart the app and try again."));
+  const handleConfirm = () =>
+    dispatch(signOut()).catch(() =>
+      showErrorToast("Couldn't sign out. Restart the app and try again."),
+    );
 
   return (
-    <ConfirmSheet destructive visible={visible} confirmTitle="Sign out" onClose={onClose} onConfirm={handleConfirm} {...describeSignOut(counts)}>
+    <ConfirmSheet
+      destructive
+      visible={visible}
+      confirmTitle="Sign out"
+      onClose={onClose}
+      onConfirm={handleConfirm}
+      {...describeSignOut(counts)}
+    >
       {hasPendingRecords && !isConnected && (
-        <Notice tone="warning" icon="cloud-offline-outline" message="Connect to Wi-Fi or cellular to sync first." />
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="Connect to Wi-Fi or cellular to sync first."
+        />
       )}
       {hasPendingRecords && (
-        <Button title="Sync first" icon="sync-outline" disabled={!isConnected} loading={isSyncing} onPress={syncFirst} />
+        <Button
+          title="Sync first"
+          icon="sync-outline"
+          disabled={!isConnected}
+          loading={isSyncing}
+          onPress={syncFirst}
+        />
       )}
     </ConfirmSheet>
   );

@@ -10,7 +10,8 @@ const describeSignOut = counts => {
   if (!counts) {
     return {
       title: 'Sign out?',
-      message: "Signing out deletes any work on this phone that hasn't been uploaded.",
+      message:
+        "Signing out deletes any work on this phone that hasn't been uploaded.",
       typedConfirmationLabel: TYPED_CONFIRMATION_LABEL,
     };
   }
@@ -20,7 +21,10 @@ const describeSignOut = counts => {
   if (pendingCount > 0) {
     return {
       title: `${formatCount(pendingCount, "record hasn't", "records haven't")} been uploaded`,
-      message: describeDeletion(pendingCount, draftCount > 0 ? `, along with ${drafts}` : ''),
+      message: describeDeletion(
+        pendingCount,
+        draftCount > 0 ? `, along with ${drafts}` : '',
+      ),
       typedConfirmationLabel: TYPED_CONFIRMATION_LABEL,
     };
   }
@@ -34,7 +38,8 @@ const describeSignOut = counts => {
   return {
     icon: 'log-out-outline',
     title: 'Sign out?',
-    message: "Nothing is waiting to upload. You'll need a connection to sign in again.",
+    message:
+      "Nothing is waiting to upload. You'll need a connection to sign in again.",
   };
 };
 

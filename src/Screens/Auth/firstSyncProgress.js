@@ -11,9 +11,14 @@ export const getDownloadProgress = download => {
   if (download?.isDone) {
     return 1;
   }
-  return download?.totalCount ? Math.min(1, download.receivedCount / download.totalCount) : 0;
+  return download?.totalCount
+    ? Math.min(1, download.receivedCount / download.totalCount)
+    : 0;
 };
 
 /** Entities have equal weight, so the result never decreases when another total becomes known. */
 export const getFirstSyncProgress = downloads =>
-  FIRST_SYNC_ENTITIES.reduce((sum, entity) => sum + getDownloadProgress(downloads[entity.name]), 0) / FIRST_SYNC_ENTITIES.length;
+  FIRST_SYNC_ENTITIES.reduce(
+    (sum, entity) => sum + getDownloadProgress(downloads[entity.name]),
+    0,
+  ) / FIRST_SYNC_ENTITIES.length;

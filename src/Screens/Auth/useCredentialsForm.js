@@ -4,8 +4,14 @@ import useSingleFlight from '../../Hooks/useSingleFlight';
 import { describeConnectionError } from '../../Utils/describeError';
 
 /** Shows a failure of `onSubmit` beside the field that caused it, or returns it as `errorCode` when no field did. */
-const useCredentialsForm = ({ defaultValues, wrongCredentialsMessage, onSubmit }) => {
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({ defaultValues });
+const useCredentialsForm = ({
+  defaultValues,
+  wrongCredentialsMessage,
+  onSubmit,
+}) => {
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+    defaultValues,
+  });
 
   const showError = ({ code = 'unexpected_error' }) => {
     if (code === 'invalid_credentials') {
@@ -24,7 +30,13 @@ const useCredentialsForm = ({ defaultValues, wrongCredentialsMessage, onSubmit }
     }),
   );
 
-  return { control, setFocus, submitForm, isSubmitting: formState.isSubmitting, errorCode: formState.errors.root?.request.type };
+  return {
+    control,
+    setFocus,
+    submitForm,
+    isSubmitting: formState.isSubmitting,
+    errorCode: formState.errors.root?.request.type,
+  };
 };
 
 export default useCredentialsForm;

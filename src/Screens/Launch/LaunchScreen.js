@@ -10,7 +10,12 @@ const LaunchScreen = () => (
 );
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: lightPalette.header },
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: lightPalette.header,
+  },
 });
 
 export default LaunchScreen;

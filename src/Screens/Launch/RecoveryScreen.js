@@ -26,7 +26,9 @@ const RecoveryScreen = ({ title, message, error, onRetry }) => {
           action={{ title: 'Try again', icon: 'refresh', onPress: onRetry }}
         />
         <Card style={styles.details}>
-          <Text variant="captionStrong">If this keeps happening, tell your administrator</Text>
+          <Text variant="captionStrong">
+            If this keeps happening, tell your administrator
+          </Text>
           <Text selectable variant="caption" color="textSecondary">
             {`Walkdown ${deviceInfo.getAppVersion()} · ${error.message}`}
           </Text>

@@ -20,7 +20,11 @@ const StoreProvider = ({ children }) => {
       </AppThemeProvider>
     );
   }
-  return store ? <Provider store={store}>{children}</Provider> : <LaunchScreen />;
+  return store ? (
+    <Provider store={store}>{children}</Provider>
+  ) : (
+    <LaunchScreen />
+  );
 };
 
 export default StoreProvider;

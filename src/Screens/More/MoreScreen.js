@@ -22,16 +22,39 @@ const MoreScreen = () => {
       <AppearanceRow />
       <Section title="Help and feedback">
         <RowGroup>
-          <ListRow title="Contact us" icon="mail-outline" onPress={contactSupport} />
-          <ListRow title="User survey" icon="chatbox-ellipses-outline" onPress={openSurvey} />
+          <ListRow
+            title="Contact us"
+            icon="mail-outline"
+            onPress={contactSupport}
+          />
+          <ListRow
+            title="User survey"
+            icon="chatbox-ellipses-outline"
+            onPress={openSurvey}
+          />
           <ListRow title="Rate us" icon="star-outline" onPress={rateApp} />
         </RowGroup>
       </Section>
-      <ListRow title="Sign out" titleColor="error" icon="log-out-outline" tone="error" showChevron={false} onPress={signOutSheet.open} />
-      <Text variant="caption" color="textSecondary" align="center" style={styles.version}>
+      <ListRow
+        title="Sign out"
+        titleColor="error"
+        icon="log-out-outline"
+        tone="error"
+        showChevron={false}
+        onPress={signOutSheet.open}
+      />
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={styles.version}
+      >
         {`Walkdown ${deviceInfo.getAppVersion()}`}
       </Text>
-      <SignOutSheet visible={signOutSheet.visible} onClose={signOutSheet.close} />
+      <SignOutSheet
+        visible={signOutSheet.visible}
+        onClose={signOutSheet.close}
+      />
     </Screen>
   );
 };

@@ -11,7 +11,8 @@ import { selectProfile } from '../../Store/sessionSlice';
 import { spacing } from '../../Theme/tokens';
 
 const ProfileCard = () => {
-  const { displayName, username, hostName, tenant } = useSelector(selectProfile);
+  const { displayName, username, hostName, tenant } =
+    useSelector(selectProfile);
   const { data: resource } = useGetCurrentResourceQuery();
 
   return (
@@ -19,8 +20,14 @@ const ProfileCard = () => {
       <View style={styles.identity}>
         <Avatar name={displayName} size={56} />
         <View style={styles.names}>
-          <Text role="heading" variant="title">{displayName}</Text>
-          <Text color="textSecondary">{resource?.groupName ? `${username} · ${resource.groupName}` : username}</Text>
+          <Text role="heading" variant="title">
+            {displayName}
+          </Text>
+          <Text color="textSecondary">
+            {resource?.groupName
+              ? `${username} · ${resource.groupName}`
+              : username}
+          </Text>
         </View>
       </View>
       <Divider />

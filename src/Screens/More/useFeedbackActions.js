@@ -6,7 +6,9 @@ import { showInfoToast } from '../../Utils/toast';
 const buildSupportMailUrl = ({ supportEmail, hostName, appVersion }) => {
   const recipient = supportEmail.split('@').map(encodeURIComponent).join('@');
   const subject = encodeURIComponent('Walkdown support');
-  const body = encodeURIComponent(`\r\n\r\nApp version: ${appVersion}\r\nHost name: ${hostName}`);
+  const body = encodeURIComponent(
+    `\r\n\r\nApp version: ${appVersion}\r\nHost name: ${hostName}`,
+  );
   return `mailto:${recipient}?subject=${subject}&body=${body}`;
 };
 
@@ -17,10 +19,16 @@ const useFeedbackActions = () => {
 
   const contactSupport = async () => {
     if (!supportEmail) {
-      showInfoToast("Your organisation hasn't set a support address. Ask your administrator for help.");
+      showInfoToast(
+        "Your organisation hasn't set a support address. Ask your administrator for help.",
+      );
       return;
     }
-    const mailUrl = buildSupportMailUrl({ supportEmail, hostName, appVersion: deviceInfo.getAppVersion() });
+    const mailUrl = buildSupportMailUrl({
+      supportEmail,
+      hostName,
+      appVersion: deviceInfo.getAppVersion(),
+    });
     if (!(await linking.openUrl(mailUrl))) {
       showInfoToast(`This phone has no mail app. Write to ${supportEmail}.`);
     }

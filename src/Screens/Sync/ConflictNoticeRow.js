@@ -8,7 +8,11 @@ const ConflictNoticeRow = ({ conflictNotice, style }) => {
   return (
     <ListRow
       title={`${workOrderNumber} changed on the site`}
-      subtitle={conflictNotice.replacedValues.length > 0 ? 'Review what was replaced' : 'Your changes were kept'}
+      subtitle={
+        conflictNotice.replacedValues.length > 0
+          ? 'Review what was replaced'
+          : 'Your changes were kept'
+      }
       icon="git-compare-outline"
       onPress={() => navigation.navigate('WorkOrderDetail', { workOrderId })}
       style={style}

@@ -21,7 +21,13 @@ const DiscardRecordButton = ({ record, style }) => {
 
   return (
     <>
-      <IconButton icon="trash-outline" iconSize={20} label={`Discard ${record.title}`} onPress={sheet.open} style={style} />
+      <IconButton
+        icon="trash-outline"
+        iconSize={20}
+        label={`Discard ${record.title}`}
+        onPress={sheet.open}
+        style={style}
+      />
       <ConfirmSheet
         destructive
         visible={sheet.visible}
@@ -32,7 +38,11 @@ const DiscardRecordButton = ({ record, style }) => {
         onClose={sheet.close}
         onConfirm={handleConfirm}
       >
-        <ListRow icon={icon} title={record.title} subtitle={record.accountName} />
+        <ListRow
+          icon={icon}
+          title={record.title}
+          subtitle={record.accountName}
+        />
       </ConfirmSheet>
     </>
   );

@@ -27,9 +27,13 @@ const FailedRecordCard = ({ record, style }) => {
         <IconTile icon="alert-circle-outline" tone="error" />
         <View style={styles.texts}>
           <Text variant="label">{title}</Text>
-          <Text variant="caption" color="error">{describeRecordError(record.syncError, record.syncErrorMessage)}</Text>
+          <Text variant="caption" color="error">
+            {describeRecordError(record.syncError, record.syncErrorMessage)}
+          </Text>
         </View>
-        {record.canDiscard && <DiscardRecordButton record={record} style={styles.discardButton} />}
+        {record.canDiscard && (
+          <DiscardRecordButton record={record} style={styles.discardButton} />
+        )}
       </View>
       <ButtonRow>
         <Button
@@ -38,11 +42,24 @@ const FailedRecordCard = ({ record, style }) => {
           variant="secondary"
           title="Open"
           aria-label={`Open ${title}`}
-          onPress={() => RECORD_TYPES[recordType].openRecord(navigation, recordId)}
+          onPress={() =>
+            RECORD_TYPES[recordType].openRecord(navigation, recordId)
+          }
         />
-        <Button grow compact variant="secondary" title="Retry" aria-label={`Retry ${title}`} disabled={!isConnected} loading={isRetrying} onPress={retryRecord} />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          title="Retry"
+          aria-label={`Retry ${title}`}
+          disabled={!isConnected}
+          loading={isRetrying}
+          onPress={retryRecord}
+        />
       </ButtonRow>
-      {rejectedPhotoIds.length > 0 && <RemoveRejectedPhotosButton photoIds={rejectedPhotoIds} />}
+      {rejectedPhotoIds.length > 0 && (
+        <RemoveRejectedPhotosButton photoIds={rejectedPhotoIds} />
+      )}
     </Card>
   );
 };
@@ -51,7 +68,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.gap },
   summary: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1 },
-  discardButton: { marginVertical: -spacing.xs, marginHorizontal: -spacing.gap },
+  discardButton: {
+    marginVertical: -spacing.xs,
+    marginHorizontal: -spacing.gap,
+  },
 });
 
 export default FailedRecordCard;

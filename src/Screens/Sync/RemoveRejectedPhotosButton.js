@@ -11,7 +11,9 @@ const RemoveRejectedPhotosButton = ({ photoIds }) => {
   const title = `Remove ${formatCount(photoIds.length, 'photo')}`;
 
   const handleConfirm = async () => {
-    const results = await Promise.all(photoIds.map(photoId => removePhoto(photoId)));
+    const results = await Promise.all(
+      photoIds.map(photoId => removePhoto(photoId)),
+    );
     if (results.some(result => result.error)) {
       showErrorToast("Couldn't remove every photo. Try again.");
     }
@@ -20,7 +22,13 @@ const RemoveRejectedPhotosButton = ({ photoIds }) => {
 
   return (
     <>
-      <Button compact variant="secondary" icon="image-outline" title={title} onPress={sheet.open} />
+      <Button
+        compact
+        variant="secondary"
+        icon="image-outline"
+        title={title}
+        onPress={sheet.open}
+      />
       <ConfirmSheet
         destructive
         visible={sheet.visible}

@@ -6,7 +6,11 @@ import { useListSyncLogsQuery } from '../../Store/syncEndpoints';
 import { spacing } from '../../Theme/tokens';
 import SyncLogRow from './SyncLogRow';
 
-const EMPTY_STATE = { icon: 'time-outline', title: 'No syncs yet', message: 'Pull down to sync. Each sync is listed here with its result.' };
+const EMPTY_STATE = {
+  icon: 'time-outline',
+  title: 'No syncs yet',
+  message: 'Pull down to sync. Each sync is listed here with its result.',
+};
 
 const SyncHistoryScreen = () => {
   const { data: syncLogs, error, refetch } = useListSyncLogsQuery();
@@ -19,10 +23,21 @@ const SyncHistoryScreen = () => {
         onRetry={refetch}
         empty={EMPTY_STATE}
         keyExtractor={syncLog => syncLog.id}
-        renderItem={({ item, index }) => <SyncLogRow syncLog={item} isFirst={index === 0} isLast={index === syncLogs.length - 1} />}
+        renderItem={({ item, index }) => (
+          <SyncLogRow
+            syncLog={item}
+            isFirst={index === 0}
+            isLast={index === syncLogs.length - 1}
+          />
+        )}
         contentContainerStyle={styles.list}
         ListFooterComponent={
-          <Text variant="caption" color="textSecondary" align="center" style={styles.footnote}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.footnote}
+          >
             Automatic syncs that change nothing are not listed.
           </Text>
         }

@@ -22,13 +22,20 @@ const STOP_REASONS = {
   cancelled: 'Interrupted',
 };
 
-const describeSyncLog = ({ errorCode, uploadedCount, downloadedCount, failedCount }) =>
+const describeSyncLog = ({
+  errorCode,
+  uploadedCount,
+  downloadedCount,
+  failedCount,
+}) =>
   [
     errorCode && (STOP_REASONS[errorCode] ?? 'A problem on this phone'),
     uploadedCount > 0 && `${formatNumber(uploadedCount)} sent`,
     downloadedCount > 0 && `${formatNumber(downloadedCount)} received`,
     failedCount > 0 && `${formatNumber(failedCount)} failed`,
-  ].filter(Boolean).join(' · ') || 'Already up to date';
+  ]
+    .filter(Boolean)
+    .join(' · ') || 'Already up to date';
 
 const SyncLogRow = ({ syncLog, ...rowProps }) => (
   <ListRow
@@ -37,8 +44,12 @@ const SyncLogRow = ({ syncLog, ...rowProps }) => (
     subtitle={describeSyncLog(syncLog)}
     trailing={
       <View>
-        <Text variant="captionStrong" align="right">{formatTime(syncLog.startedAt)}</Text>
-        <Text variant="caption" color="textSecondary" align="right">{formatDay(syncLog.startedAt)}</Text>
+        <Text variant="captionStrong" align="right">
+          {formatTime(syncLog.startedAt)}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="right">
+          {formatDay(syncLog.startedAt)}
+        </Text>
       </View>
     }
     {...rowProps}

@@ -17,11 +17,29 @@ const renderItem = ({ item }) => {
       return <SectionLabel>{item.title}</SectionLabel>;
     case 'failedRecord':
       // The key stops a recycled cell from keeping another record's open sheet or spinner.
-      return <FailedRecordCard key={item.key} record={item.record} style={styles.card} />;
+      return (
+        <FailedRecordCard
+          key={item.key}
+          record={item.record}
+          style={styles.card}
+        />
+      );
     case 'conflictNotice':
-      return <ConflictNoticeRow conflictNotice={item.conflictNotice} style={styles.card} />;
+      return (
+        <ConflictNoticeRow
+          conflictNotice={item.conflictNotice}
+          style={styles.card}
+        />
+      );
     default:
-      return <WaitingRecordRow record={item.record} isFirst={item.isFirst} isLast={item.isLast} style={item.isLast && styles.card} />;
+      return (
+        <WaitingRecordRow
+          record={item.record}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          style={item.isLast && styles.card}
+        />
+      );
   }
 };
 
@@ -37,8 +55,19 @@ const SyncScreen = ({ navigation }) => {
         renderItem={renderItem}
         keyExtractor={item => item.key}
         getItemType={item => item.type}
-        ListHeaderComponent={<SyncSummaryCard pendingCount={overview?.pendingRecords.length} style={styles.summary} />}
-        ListFooterComponent={<ListRow title="Sync history" icon="time-outline" onPress={() => navigation.navigate('SyncHistory')} />}
+        ListHeaderComponent={
+          <SyncSummaryCard
+            pendingCount={overview?.pendingRecords.length}
+            style={styles.summary}
+          />
+        }
+        ListFooterComponent={
+          <ListRow
+            title="Sync history"
+            icon="time-outline"
+            onPress={() => navigation.navigate('SyncHistory')}
+          />
+        }
       />
     </Screen>
   );

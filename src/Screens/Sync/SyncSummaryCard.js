@@ -8,36 +8,71 @@ import ProgressBar from '../../Components/ProgressBar';
 import Text from '../../Components/Text';
 import usePendingAction from '../../Hooks/usePendingAction';
 import useSyncNow from '../../Hooks/useSyncNow';
-import { selectConnectionType, selectIsConnected, selectSyncStatus } from '../../Store/syncSlice';
+import {
+  selectConnectionType,
+  selectIsConnected,
+  selectSyncStatus,
+} from '../../Store/syncSlice';
 import { spacing } from '../../Theme/tokens';
-import { describeLastSync, describePendingCount, describeProgress } from './describeSyncSummary';
+import {
+  describeLastSync,
+  describePendingCount,
+  describeProgress,
+} from './describeSyncSummary';
 
 // StatusBanner reports the first two, and the user caused the third.
 const UNREPORTED_ERROR_CODES = ['offline', 'password_required', 'cancelled'];
 
 const SyncSummaryCard = ({ pendingCount, style }) => {
-  const { isSyncing, lastSyncedAt, progress, errorCode } = useSelector(selectSyncStatus);
+  const { isSyncing, lastSyncedAt, progress, errorCode } =
+    useSelector(selectSyncStatus);
   const isConnected = useSelector(selectIsConnected);
   const connectionType = useSelector(selectConnectionType);
-  const [syncNow, isManualSyncRunning] = usePendingAction(useSyncNow({ showsErrorToast: false }));
+  const [syncNow, isManualSyncRunning] = usePendingAction(
+    useSyncNow({ showsErrorToast: false }),
+  );
 
-  const { title, icon, tone } = describePendingCount(pendingCount, Boolean(errorCode));
-  const isErrorVisible = isConnected && Boolean(errorCode) && !UNREPORTED_ERROR_CODES.includes(errorCode);
+  const { title, icon, tone } = describePendingCount(
+    pendingCount,
+    Boolean(errorCode),
+  );
+  const isErrorVisible =
+    isConnected &&
+    Boolean(errorCode) &&
+    !UNREPORTED_ERROR_CODES.includes(errorCode);
 
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.summary}>
         <IconTile round icon={icon} tone={tone} size={52} />
         <View style={styles.texts}>
-          <Text role="heading" aria-live="polite" variant="title">{title}</Text>
-          <Text variant="caption" color={isSyncing ? 'primary' : 'textSecondary'}>
-            {isSyncing ? describeProgress(progress) : describeLastSync(lastSyncedAt, connectionType)}
+          <Text role="heading" aria-live="polite" variant="title">
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color={isSyncing ? 'primary' : 'textSecondary'}
+          >
+            {isSyncing
+              ? describeProgress(progress)
+              : describeLastSync(lastSyncedAt, connectionType)}
           </Text>
         </View>
       </View>
-      {progress?.totalCount > 0 && <ProgressBar aria-label="Upload progress" progress={progress.completedCount / progress.totalCount} />}
+      {progress?.totalCount > 0 && (
+        <ProgressBar
+          aria-label="Upload progress"
+          progress={progress.completedCount / progress.totalCount}
+        />
+      )}
       {isErrorVisible && <ConnectionErrorNotice errorCode={errorCode} />}
-      <Button title="Sync now" icon="sync-outline" disabled={!isConnected} loading={isManualSyncRunning} onPress={syncNow} />
+      <Button
+        title="Sync now"
+        icon="sync-outline"
+        disabled={!isConnected}
+        loading={isManualSyncRunning}
+        onPress={syncNow}
+      />
     </Card>
   );
 };

@@ -4,7 +4,12 @@ import { formatCount } from '../../Utils/formatNumber';
 import { RECORD_TYPES } from './recordTypes';
 
 const describeUnsentParts = ({ commentCount, photoCount }) =>
-  [commentCount > 0 && formatCount(commentCount, 'comment'), photoCount > 0 && formatCount(photoCount, 'photo')].filter(Boolean).join(', ');
+  [
+    commentCount > 0 && formatCount(commentCount, 'comment'),
+    photoCount > 0 && formatCount(photoCount, 'photo'),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
 const WaitingRecordRow = ({ record, ...rowProps }) => {
   const navigation = useNavigation();

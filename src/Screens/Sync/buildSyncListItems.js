@@ -1,10 +1,15 @@
-const buildSection = (title, items) => (items.length === 0 ? [] : [{ type: 'label', key: title, title }, ...items]);
+const buildSection = (title, items) =>
+  items.length === 0 ? [] : [{ type: 'label', key: title, title }, ...items];
 
 const buildSyncListItems = ({ pendingRecords, conflictNotices }) => {
   const failedItems = pendingRecords
     .filter(record => record.syncError)
     .map(record => ({ type: 'failedRecord', key: record.recordId, record }));
-  const conflictItems = conflictNotices.map(conflictNotice => ({ type: 'conflictNotice', key: conflictNotice.id, conflictNotice }));
+  const conflictItems = conflictNotices.map(conflictNotice => ({
+    type: 'conflictNotice',
+    key: conflictNotice.id,
+    conflictNotice,
+  }));
   const waitingItems = pendingRecords
     .filter(record => !record.syncError)
     .map((record, index, records) => ({
@@ -15,7 +20,10 @@ const buildSyncListItems = ({ pendingRecords, conflictNotices }) => {
       isLast: index === records.length - 1,
     }));
 
-  return [...buildSection('Needs attention', [...failedItems, ...conflictItems]), ...buildSection('Waiting', waitingItems)];
+  return [
+    ...buildSection('Needs attention', [...failedItems, ...conflictItems]),
+    ...buildSection('Waiting', waitingItems),
+  ];
 };
 
 export default buildSyncListItems;

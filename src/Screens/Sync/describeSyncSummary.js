@@ -1,20 +1,40 @@
 import { formatDayInSentence, formatTime } from '../../Utils/formatDate';
 import { formatNumber } from '../../Utils/formatNumber';
 
-const CONNECTION_LABELS = { wifi: 'On Wi-Fi', cellular: 'On cellular', other: 'Online', none: 'Offline' };
-const UPLOAD_STEP_LABELS = { photos: 'Photo', comments: 'Comment', workOrders: 'Work order', inspections: 'Inspection' };
+const CONNECTION_LABELS = {
+  wifi: 'On Wi-Fi',
+  cellular: 'On cellular',
+  other: 'Online',
+  none: 'Offline',
+};
+const UPLOAD_STEP_LABELS = {
+  photos: 'Photo',
+  comments: 'Comment',
+  workOrders: 'Work order',
+  inspections: 'Inspection',
+};
 
 export const describePendingCount = (pendingCount, hasRunError) => {
   if (pendingCount > 0) {
-    return { title: `${formatNumber(pendingCount)} waiting to upload`, icon: 'cloud-upload-outline', tone: 'warning' };
+    return {
+      title: `${formatNumber(pendingCount)} waiting to upload`,
+      icon: 'cloud-upload-outline',
+      tone: 'warning',
+    };
   }
   return hasRunError
     ? { title: 'Nothing to upload', icon: 'cloud-outline', tone: 'neutral' }
-    : { title: 'Everything is synced', icon: 'cloud-done-outline', tone: 'success' };
+    : {
+        title: 'Everything is synced',
+        icon: 'cloud-done-outline',
+        tone: 'success',
+      };
 };
 
 export const describeLastSync = (lastSyncedAt, connectionType) => {
-  const lastSync = lastSyncedAt ? `Last synced ${formatDayInSentence(lastSyncedAt)}, ${formatTime(lastSyncedAt)}` : 'Not synced yet';
+  const lastSync = lastSyncedAt
+    ? `Last synced ${formatDayInSentence(lastSyncedAt)}, ${formatTime(lastSyncedAt)}`
+    : 'Not synced yet';
   return `${lastSync} · ${CONNECTION_LABELS[connectionType]}`;
 };
 
