@@ -1,0 +1,20 @@
+import { getFreeDiskStorage, getVersion } from 'react-native-device-info';
+import deviceInfo from '../../src/Platform/deviceInfo';
+
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
+
+test('returns the version of the installed binary', () => {
+  getVersion.mockReturnValue('2.3.1');
+
+  expect(deviceInfo.getAppVersion()).toBe('2.3.1');
+});
+
+test('counts purgeable caches as free storage', async () => {
+  getFreeDiskStorage.mockImplementation(async storageType =>
+    storageType === 'important' ? 900e6 : 50e6,
+  );
+
+  expect(await deviceInfo.getFreeStorageBytes()).toBe(900e6);
+});
