@@ -1,0 +1,44 @@
+import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
+import App from '../../App';
+import { createPreviewPlatform } from './createPreviewPlatform';
+import {
+  applyDeviceSettings,
+  loadDeviceSettings,
+  saveDeviceSettings,
+} from './deviceSettings';
+
+// The native projects link these fonts. A browser has to download them.
+const FONTS = {
+  'Inter-Regular': require('../../assets/fonts/Inter-Regular.ttf'),
+  'Inter-Medium': require('../../assets/fonts/Inter-Medium.ttf'),
+  'Inter-SemiBold': require('../../assets/fonts/Inter-SemiBold.ttf'),
+  'Inter-Bold': require('../../assets/fonts/Inter-Bold.ttf'),
+  Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
+};
+
+// A phone draws neither scrollbar tracks nor a focus outline around inputs.
+const PHONE_STYLES =
+  '* { scrollbar-width: none } input, textarea { outline: none }';
+
+export const startApp = async () => {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(PHONE_STYLES);
+  document.adoptedStyleSheets.push(styleSheet);
+
+  const [platform] = await Promise.all([
+    createPreviewPlatform(),
+    loadAsync(FONTS),
+  ]);
+  applyDeviceSettings(platform, loadDeviceSettings());
+
+  // The frame's controls and the end-to-end tests use these two.
+  window.previewPlatform = platform;
+  window.updateDeviceSettings = changes =>
+    applyDeviceSettings(platform, saveDeviceSettings(changes));
+
+  // An end-to-end test can define this to alter a fake before the first render.
+  window.configurePreviewPlatform?.(platform);
+
+  registerRootComponent(() => <App platform={platform} />);
+};
