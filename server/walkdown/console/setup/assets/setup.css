@@ -1,0 +1,4 @@
+@import './styles/pages.css';
+@import './styles/importWizard.css';
+@import './styles/editorLayout.css';
+@import './styles/editorQuestions.css';

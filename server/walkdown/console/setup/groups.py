@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from flask import Blueprint, flash, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+
+from walkdown.console.fields import ConsoleForm, TextField, limit_length, render_form, require_value
+from walkdown.console.setup.fields import catch_field_errors
+from walkdown.domain.limits import MAX_NAME_LENGTH
+from walkdown.models import Group
+from walkdown.services.groups import list_group_summaries, save_group, set_group_active
+from walkdown.services.records import get_record
+
+blueprint = Blueprint("groups", __name__, url_prefix="/groups")
+
+
+class GroupForm(ConsoleForm):
+    name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
+
+
+@blueprint.get("")
+def list_groups() -> ResponseReturnValue:
+    return render_template("setup/group_list.html", summaries=list_group_summaries())
+
+
+@blueprint.route("/new", methods=["GET", "POST"])
+@blueprint.route("/<uuid:group_id>", methods=["GET", "POST"])
+def edit_group(group_id: UUID | None = None) -> ResponseReturnValue:
+    group = get_record(Group, group_id) if group_id else None
+    form = GroupForm(obj=group)
+    if form.validate_on_submit():
+        with catch_field_errors(form):
+            group = save_group(form.data["name"], group)
+            flash(f"Saved {group.name}.")
+            return redirect(url_for(".list_groups"))
+    return render_form("setup/group_form.html", form, group=group)
+
+
+@blueprint.post("/<uuid:group_id>/activate", defaults={"active": True})
+@blueprint.post("/<uuid:group_id>/deactivate", defaults={"active": False})
+def change_status(group_id: UUID, active: bool) -> ResponseReturnValue:
+    group = get_record(Group, group_id)
+    set_group_active(group, active)
+    flash(f"{'Reactivated' if active else 'Deactivated'} {group.name}.")
+    return redirect(url_for(".list_groups"))

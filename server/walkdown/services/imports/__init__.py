@@ -1,0 +1,1 @@
+"""Import of accounts and templates from CSV and XLSX files."""

@@ -1,0 +1,125 @@
+"""Applies a column mapping to a sheet and converts its cells, collecting errors by row."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+from walkdown.services.imports.columns import ColumnMapping
+from walkdown.services.imports.sheets import Sheet
+
+Row = TypeVar("Row")
+
+TRUE_WORDS = {"yes", "y", "true", "t", "1", "x", "✓", "✔", "required", "mandatory", "active"}
+FALSE_WORDS = {"no", "n", "false", "f", "0", "optional", "inactive", "deactivated"}
+BLANK_MARKERS = {"", "-", "–", "—", "n/a", "na", "none", "null"}
+SPREADSHEET_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
+
+DECIMAL_NUMBER = re.compile(r"[+-]?([0-9]+([.,][0-9]*)?|[.,][0-9]+)([eE][+-]?[0-9]{1,2})?")
+POSSIBLE_THOUSANDS = re.compile(r"[+-]?[1-9][0-9]{0,2}(?P<separator>[.,])[0-9]{3}")
+
+
+class CellError(Exception):
+    """A cell cannot be imported. The message is shown beside its row."""
+
+
+@dataclass(frozen=True)
+class Record:
+    """One row of the sheet. `cells` has a key for each mapped field."""
+
+    row_number: int
+    cells: dict[str, str]
+    delimiter: str | None
+
+    def get_text(self, key: str) -> str:
+        text = self.cells.get(key, "")
+        if text in SPREADSHEET_ERRORS:
+            raise CellError(f"A cell holds the spreadsheet error {text}.")
+        return text
+
+    def get_required_text(self, key: str, label: str) -> str:
+        if text := self.get_text(key):
+            return text
+        raise CellError(f"{label} is empty.")
+
+    def get_optional_text(self, key: str) -> str | None:
+        """Return None for an empty cell and for a marker such as "-" or "N/A"."""
+        text = self.get_text(key)
+        return None if text.casefold() in BLANK_MARKERS else text
+
+    def get_boolean(self, key: str, label: str) -> bool | None:
+        text = self.get_optional_text(key)
+        if text is None:
+            return None
+        if text.casefold() not in TRUE_WORDS | FALSE_WORDS:
+            raise CellError(f"{label} is “{text}”. Use Yes or No.")
+        return text.casefold() in TRUE_WORDS
+
+    def get_number(self, key: str, label: str, default: float | None = None) -> float | None:
+        """Accept a decimal point or comma, and refuse one that may separate thousands."""
+        text = self.get_optional_text(key)
+        if text is None:
+            return default
+        digits = text.replace("−", "-")
+        if not DECIMAL_NUMBER.fullmatch(digits):
+            raise CellError(f"{label} is “{text}”. Use a plain number, such as 2.5 or 1500.")
+        match = POSSIBLE_THOUSANDS.fullmatch(digits)
+        # Locales that separate thousands with a point export CSV with semicolons.
+        if match and (match["separator"] == "," or self.delimiter == ";"):
+            raise CellError(
+                f"{label} “{text}” could be a decimal or thousands. "
+                f"Write {text}0 or {text.replace(match['separator'], '')}."
+            )
+        number = float(digits.replace(",", "."))
+        return int(number) if number.is_integer() else number
+
+
+def check_length(text: str | None, label: str, max_length: int) -> None:
+    if text and len(text) > max_length:
+        raise CellError(f"{label} has {len(text):,} characters. The limit is {max_length:,}.")
+
+
+@dataclass(frozen=True)
+class RowError:
+    record: Record
+    message: str
+
+
+@dataclass(frozen=True)
+class ParsedRows(Generic[Row]):
+    """`rows` maps the number of each valid row to its parsed value."""
+
+    rows: dict[int, Row]
+    errors: list[RowError]
+
+    @property
+    def is_importable(self) -> bool:
+        return bool(self.rows) and not self.errors
+
+
+def parse_rows(
+    sheet: Sheet, mapping: ColumnMapping, parse_record: Callable[[Record], Row | None]
+) -> ParsedRows[Row]:
+    """Parse the rows below the header. `parse_record` returns None to skip a row."""
+    headers = sheet.rows.get(mapping.header_row_number, [])
+    parsed: ParsedRows[Row] = ParsedRows({}, [])
+    for row_number, cells in sheet.rows.items():
+        # Printed reports repeat the header on each page.
+        if row_number <= mapping.header_row_number or cells == headers:
+            continue
+        mapped_cells = {
+            key: cells[index] if index < len(cells) else ""
+            for key, index in mapping.column_indexes.items()
+        }
+        record = Record(row_number, mapped_cells, sheet.delimiter)
+        try:
+            if sheet.delimiter and headers and any(cells[len(headers) :]):
+                raise CellError(
+                    "The row has more cells than there are column names. "
+                    f"Put quotation marks around text that contains “{sheet.delimiter}”."
+                )
+            if any(mapped_cells.values()) and (row := parse_record(record)) is not None:
+                parsed.rows[row_number] = row
+        except CellError as error:
+            parsed.errors.append(RowError(record, str(error)))
+    return parsed

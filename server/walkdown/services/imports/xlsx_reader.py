@@ -1,0 +1,76 @@
+"""Reads the visible sheets of an Excel workbook as the text that Excel displays."""
+
+import io
+import re
+import zipfile
+import zlib
+from datetime import datetime
+from typing import Any
+from xml.etree.ElementTree import ParseError
+
+from openpyxl import load_workbook
+
+from walkdown.services.imports.sheets import Sheet, UnreadableFileError, collect_rows
+
+MAX_UNCOMPRESSED_BYTES = 40_000_000
+ZERO_PADDED_FORMAT = re.compile("0{2,}")
+
+# openpyxl has no error type of its own for a damaged workbook.
+DAMAGED_WORKBOOK_ERRORS = (
+    zipfile.BadZipFile,
+    zlib.error,
+    ParseError,
+    LookupError,
+    OSError,
+    TypeError,
+    ValueError,
+)
+
+
+def read_xlsx(content: bytes) -> list[Sheet]:
+    try:
+        _check_uncompressed_size(content)
+        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        return [
+            _read_worksheet(worksheet)
+            for worksheet in workbook.worksheets
+            if worksheet.sheet_state == "visible"
+        ]
+    except DAMAGED_WORKBOOK_ERRORS as error:
+        raise UnreadableFileError(
+            "The workbook can’t be opened. Save it again as “Excel Workbook (.xlsx)”, "
+            "without a password."
+        ) from error
+
+
+def _check_uncompressed_size(content: bytes) -> None:
+    with zipfile.ZipFile(io.BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
+            raise UnreadableFileError(
+                "The workbook holds too much data. Copy the rows that you need into a new one."
+            )
+
+
+def _read_worksheet(worksheet: Any) -> Sheet:
+    # Some exporters declare a wrong range, which read-only mode would trust.
+    worksheet.reset_dimensions()
+    rows = collect_rows(
+        [_format_cell(cell.value, cell.number_format) for cell in cells]
+        for cells in worksheet.iter_rows()
+    )
+    return Sheet(name=worksheet.title, rows=rows)
+
+
+def _format_cell(value: object, number_format: str | None) -> str:
+    if value is None:
+        return ""
+    if isinstance(value, bool):
+        return str(value).upper()
+    if isinstance(value, int | float):
+        # Excel displays 15 significant digits.
+        digits = f"{value:.15g}"
+        is_zero_padded = number_format and ZERO_PADDED_FORMAT.fullmatch(number_format)
+        return digits.zfill(len(number_format or "")) if is_zero_padded else digits
+    if isinstance(value, datetime):
+        return value.date().isoformat()
+    return str(value)
