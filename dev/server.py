@@ -19,6 +19,7 @@ from dev.database import (
     get_database_url,
     migrate_database,
 )
+from dev.demo import load_demo_data
 from dev.settings import DATA_DIRECTORY, build_development_settings, get_host_name, get_port
 from dev.smtp_sink import LOOPBACK_ADDRESS, SmtpSink
 from walkdown.app import create_app
@@ -66,6 +67,8 @@ def run_server() -> None:
         app = create_development_app(redis_url=redis_url, mail_port=smtp_sink.port)
         http_server = create_http_server(app, get_port(), get_host_name())
         migrate_database(app)
+        with app.app_context():
+            load_demo_data(get_host_name())
         with run_background_tasks(app):
             print_addresses()
             http_server.serve_forever()

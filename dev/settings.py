@@ -12,7 +12,7 @@ DEFAULT_PORT = 8000
 
 def get_host_name() -> str:
     """Return the demo site's host name: DEV_HOST, or localhost."""
-    return os.environ.get("DEV_HOST") or "localhost"
+    return os.environ.get("DEV_HOST", "").lower() or "localhost"
 
 
 def get_port() -> int:

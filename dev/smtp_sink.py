@@ -21,19 +21,27 @@ class SmtpSink:
     """Listens on a free loopback port, and keeps that port when it is stopped and started again.
 
     `messages` holds what was accepted. `replies_by_recipient` maps an address to the SMTP reply
-    that refuses it, such as "550 Unknown subscriber".
+    that refuses it, such as "550 Unknown subscriber". `server_options` are passed to aiosmtpd.
     """
 
-    def __init__(self, on_message: Callable[[EmailMessage], None] | None = None) -> None:
+    def __init__(
+        self, on_message: Callable[[EmailMessage], None] | None = None, **server_options: object
+    ) -> None:
         self.port = find_free_port()
         self.messages: list[EmailMessage] = []
         self.replies_by_recipient: dict[str, str] = {}
         self._on_message = on_message
+        self._server_options = server_options
         self._controller: Controller | None = None
 
     def start(self) -> None:
         self._controller = Controller(
-            self, LOOPBACK_ADDRESS, self.port, server_hostname="localhost", ready_timeout=30
+            self,
+            LOOPBACK_ADDRESS,
+            self.port,
+            server_hostname="localhost",
+            ready_timeout=30,
+            **self._server_options,
         )
         self._controller.start()
 

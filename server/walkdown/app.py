@@ -1,5 +1,6 @@
 """The application factory."""
 
+import logging
 from pathlib import Path
 
 from flask import Flask
@@ -8,6 +9,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from walkdown import health
 from walkdown.api import register_api
+from walkdown.cli import site_commands
 from walkdown.config import REDIS_CLIENT_OPTIONS, Settings, build_flask_config
 from walkdown.console import register_console
 from walkdown.extensions import compress, db, jwt, limiter, mail, migrate, socketio
@@ -20,7 +22,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 def create_app(settings: Settings) -> Flask:
     app = Flask("walkdown", static_folder=None)
     app.config.update(build_flask_config(settings))
-    app.logger.setLevel(settings.log_level)
+    logging.getLogger(app.name).setLevel(settings.log_level)
 
     register_request_logging(app)
     _init_extensions(app, settings)
@@ -28,6 +30,7 @@ def create_app(settings: Settings) -> Flask:
     register_api(app)
     register_console(app)
     app.register_blueprint(health.blueprint)
+    app.cli.add_command(site_commands)
 
     # Wrapped last, so that Socket.IO's middleware also sees the client's address and scheme.
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

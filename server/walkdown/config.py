@@ -36,6 +36,7 @@ class Settings:
     mail_username: str | None = None
     mail_password: str | None = None
     site_url_template: str = "https://{host_name}"
+    notice_retry_seconds: int = 30
     trusted_proxy_count: int = 0
     database_pool_size: int = 10
     log_level: str = "INFO"
@@ -89,6 +90,7 @@ class EnvironmentSchema(Schema):
         "must be https://{{host_name}} with an optional port",
         required=False,
     )
+    notice_retry_seconds = _create_integer_field(1, 900)
     trusted_proxy_count = _create_integer_field(0, 10)
     database_pool_size = _create_integer_field(1, 1000)
     log_level = _create_choice_field("DEBUG", "INFO", "WARNING", "ERROR")
@@ -118,6 +120,7 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "SESSION_COOKIE_SECURE": settings.site_url_template.startswith("https://"),
         "PASSWORD_HASH_METHOD": settings.password_hash_method,
         "SITE_URL_TEMPLATE": settings.site_url_template,
+        "NOTICE_RETRY_SECONDS": settings.notice_retry_seconds,
         "MEDIA_ROOT": settings.media_root,
         "REDIS_URL": settings.redis_url,
         "SQLALCHEMY_DATABASE_URI": database_url,

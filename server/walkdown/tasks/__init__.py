@@ -1,9 +1,14 @@
 """Celery's configuration and periodic schedule."""
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask
 
-from walkdown.config import REDIS_CLIENT_OPTIONS
+from walkdown.config import REDIS_TIMEOUT_SECONDS
+from walkdown.tasks.notices import enqueue_due_notices
+from walkdown.tasks.occurrences import enqueue_occurrence_generation
+
+TASK_TIME_LIMIT_SECONDS = 10 * 60
 
 
 def register_tasks(app: Flask) -> None:
@@ -15,15 +20,34 @@ def register_tasks(app: Flask) -> None:
                 return self.run(*args, **kwargs)
 
     redis_url = app.config["REDIS_URL"]
+    retry_seconds = app.config["NOTICE_RETRY_SECONDS"]
     celery_app = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
         broker_url=redis_url or "memory://",
+        # A worker waits for the broker indefinitely. A publisher gives up at once, because
+        # PostgreSQL records what is pending and the periodic tasks queue it again.
+        broker_connection_max_retries=None,
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        },
+        task_publish_retry=False,
         task_always_eager=redis_url is None,
         task_ignore_result=True,
-        # An upload must not wait for an unavailable broker.
-        task_publish_retry=False,
-        broker_transport_options={**REDIS_CLIENT_OPTIONS, "max_retries": 0},
-        broker_connection_max_retries=None,
+        task_time_limit=TASK_TIME_LIMIT_SECONDS,
+        beat_schedule={
+            "enqueue-due-notices": {
+                "task": enqueue_due_notices.name,
+                "schedule": retry_seconds,
+                # Without an expiry, these would accumulate while no worker is running.
+                "options": {"expires": retry_seconds},
+            },
+            # Hourly, because each site's date changes at midnight in its own time zone.
+            "enqueue-occurrence-generation": {
+                "task": enqueue_occurrence_generation.name,
+                "schedule": crontab(minute=5),
+            },
+        },
     )
     celery_app.set_default()
     app.extensions["celery"] = celery_app
