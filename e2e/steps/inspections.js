@@ -60,3 +60,7 @@ export const completeInspection = async page => {
 export const leaveForm = page => getButton(page, 'Back').click();
 
 export const leaveResult = page => getButton(page, 'Done').click();
+
+/** Presses the section or filter chip whose label starts with `label`. */
+export const selectChip = (page, label) =>
+  page.getByRole('tab', { name: new RegExp(`^${label}`) }).click();
