@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createTestSite } from '../../dev/testing/testSite';
 import { renderApp, setConnected } from './renderApp';
 import { fillField, openTab, pressButton, signIn } from './shellSteps';
@@ -81,5 +81,9 @@ export const showWorkOrderOffline = async values => {
   return context;
 };
 
-export const getSiteWorkOrder = async site =>
-  (await site.getState()).workOrders[0];
+/** Waits until the only work order on `site` has `expectedFields`. */
+export const expectSiteWorkOrder = (site, expectedFields) =>
+  waitFor(async () => {
+    const { workOrders } = await site.getState();
+    expect(workOrders).toMatchObject([expectedFields]);
+  });

@@ -11,7 +11,8 @@ const PhotoPage = ({ photo, style }) => {
     // Android would otherwise decode the file at screen size, which blurs it when zoomed.
     return (
       <Image
-        alt="Full-size photo"
+        accessible
+        aria-label="Full-size photo"
         source={{ uri: file.uri }}
         resizeMethod="scale"
         onError={file.markUnreadable}

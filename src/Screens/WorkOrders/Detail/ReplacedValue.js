@@ -35,13 +35,17 @@ const ReplacedValue = ({ field, siteValue, userValue }) => {
           <Text variant="tag" color="textSecondary">
             On the site
           </Text>
-          <Text selectable>{siteText}</Text>
+          <Text selectable aria-label={`On the site: ${siteText}`}>
+            {siteText}
+          </Text>
         </View>
         <View style={[valueStyle, styles.userValue]}>
           <Text variant="tag" color="warning">
             Yours
           </Text>
-          <Text selectable>{userText}</Text>
+          <Text selectable aria-label={`Yours: ${userText}`}>
+            {userText}
+          </Text>
         </View>
       </View>
       {hint && (
