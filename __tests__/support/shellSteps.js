@@ -4,6 +4,8 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { createTestSite } from '../../dev/testing/testSite';
+import { renderApp } from './renderApp';
 
 export const pressButton = async name => {
   await userEvent.press(
@@ -59,4 +61,15 @@ export const openSignOutSheet = async () => {
 export const confirmSignOut = async () => {
   await pressButton('Sign out');
   await screen.findByRole('button', { name: 'Sign in' });
+};
+
+export const typeConfirmation = (text = 'DELETE') =>
+  fillField(/^Type DELETE/, text);
+
+/** Shows Home for a new site that is created with `siteContent`. */
+export const showHome = async (siteContent, username) => {
+  const site = await createTestSite(siteContent);
+  const platform = renderApp();
+  await signIn(site.getLogin(username));
+  return { site, platform };
 };

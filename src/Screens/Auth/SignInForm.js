@@ -32,8 +32,7 @@ const SignInForm = () => {
     useCredentialsForm({
       defaultValues: { hostName: '', username: '', password: '' },
       wrongCredentialsMessage: 'Wrong user name or password.',
-      onSubmit: values =>
-        dispatch(signIn({ ...values, username: values.username.trim() })),
+      onSubmit: values => dispatch(signIn(values)),
     });
 
   return (

@@ -1,0 +1,39 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { TEMPLATE_NAME } from '../support/inspectionSteps';
+import {
+  showTwoPendingRecords,
+  waitForPendingCount,
+} from '../support/pendingRecordSteps';
+import { setConnected } from '../support/renderApp';
+import { openTab, syncNow } from '../support/shellSteps';
+import { openWorkOrderList, selectFilter } from '../support/workOrderSteps';
+
+const countMailByParty = async site => {
+  const { mail } = await site.getState();
+  return site.parties.map(
+    party => mail.filter(message => message.to.includes(party.address)).length,
+  );
+};
+
+test('Upload and notice', async () => {
+  const { site, platform } = await showTwoPendingRecords();
+
+  await setConnected(platform, true);
+  await syncNow();
+
+  await waitForPendingCount(0);
+
+  await openTab('Inspections');
+  await selectFilter('Synced');
+  expect(await screen.findByText(TEMPLATE_NAME)).toBeOnTheScreen();
+
+  await openWorkOrderList();
+  expect(await screen.findByText('Closed')).toBeOnTheScreen();
+  expect(screen.queryByText('Not synced')).toBeNull();
+
+  // Each of the two parties has one notice for each of the two records.
+  await waitFor(async () =>
+    expect(await countMailByParty(site)).toEqual([2, 2]),
+  );
+  expect((await site.getState()).completionNotices).toHaveLength(4);
+});

@@ -1,0 +1,17 @@
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
+/** Answers the phone's requests that match `urlPattern` with the site's error format. */
+export const failRequests = (
+  page,
+  urlPattern,
+  { status, code, message = '' },
+) =>
+  page.route(urlPattern, route =>
+    route.fulfill({ status, headers: CORS_HEADERS, json: { code, message } }),
+  );
+
+/** Leaves the phone's requests that match `urlPattern` unanswered. */
+export const holdRequests = (page, urlPattern) =>
+  page.route(urlPattern, () => {});
+
+export const SERVER_ERROR = { status: 500, code: 'server_error' };
