@@ -5,6 +5,7 @@ import { rm } from 'node:fs/promises';
 export const createFakeDatabase = filePath => {
   let sqlite = null;
   let isDiskFull = false;
+  let writesResumed = Promise.resolve();
 
   const createConnection = handle => {
     const execute = async (method, sql, parameters = []) => {
@@ -19,7 +20,10 @@ export const createFakeDatabase = filePath => {
       execAsync: async sql => {
         handle.exec(sql);
       },
-      runAsync: (sql, parameters) => execute('run', sql, parameters),
+      runAsync: async (sql, parameters) => {
+        await writesResumed;
+        return execute('run', sql, parameters);
+      },
       getAllAsync: (sql, parameters) => execute('all', sql, parameters),
       getFirstAsync: async (sql, parameters) =>
         (await execute('get', sql, parameters)) ?? null,
@@ -37,6 +41,14 @@ export const createFakeDatabase = filePath => {
     delete: () => rm(filePath, { force: true }),
     setDiskFull: value => {
       isDiskFull = value;
+    },
+    /** Blocks writes until the returned function is called. */
+    pauseWrites: () => {
+      let resumeWrites;
+      writesResumed = new Promise(resolve => {
+        resumeWrites = resolve;
+      });
+      return resumeWrites;
     },
     /** Drops the connection and any open transaction, as the end of the process does. */
     terminateConnection: () => {
