@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../Utils/createTaskQueue';
+import pLimit from 'p-limit';
 import { openConnection, runInTransaction } from './connection';
 
 const convertParameters = (parameters = []) =>
@@ -28,7 +28,7 @@ const createExecutor = connection => {
  * a call on the database itself would wait for the transaction to end.
  */
 export const openDatabase = async databaseAdapter => {
-  const enqueue = createTaskQueue();
+  const enqueue = pLimit(1);
   let connection = await openConnection(databaseAdapter);
   let executor = createExecutor(connection);
 

@@ -1,6 +1,7 @@
 const MAX_HOST_LENGTH = 253;
 const MAX_PORT = 65535;
-const ADDRESS_PATTERN = /^(?:https?:\/\/)?([^/?#:]+?)\.?(?::(\d+))?(?:[/?#].*)?$/;
+const ADDRESS_PATTERN =
+  /^(?:https?:\/\/)?([^/?#:]+?)\.?(?::(\d+))?(?:[/?#].*)?$/;
 const LABEL_PATTERN = /^[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?$/;
 const LOCAL_HOST_PATTERNS = [
   /(^|\.)localhost$/,
@@ -17,7 +18,8 @@ const isValidPort = port => port >= 1 && port <= MAX_PORT;
 
 /** Reduces a typed host name or pasted URL to `host` or `host:port`. Returns null if invalid. */
 export const parseHostName = input => {
-  const [, host, port] = input.trim().toLowerCase().match(ADDRESS_PATTERN) ?? [];
+  const [, host, port] =
+    input.trim().toLowerCase().match(ADDRESS_PATTERN) ?? [];
   if (!host || !isValidHost(host)) {
     return null;
   }

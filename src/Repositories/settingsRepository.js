@@ -1,4 +1,5 @@
 const PROFILE_KEY = 'profile';
+const LAST_SYNCED_AT_KEY = 'lastSyncedAt';
 
 export const getSetting = async (database, key) => {
   const row = await database.getFirst(
@@ -24,3 +25,10 @@ export const getProfile = database => getSetting(database, PROFILE_KEY);
 
 export const setProfile = (database, profile) =>
   setSetting(database, PROFILE_KEY, profile);
+
+/** When a run last reached its end, or null until the first sync has. */
+export const getLastSyncedAt = database =>
+  getSetting(database, LAST_SYNCED_AT_KEY);
+
+export const setLastSyncedAt = (database, lastSyncedAt) =>
+  setSetting(database, LAST_SYNCED_AT_KEY, lastSyncedAt);

@@ -90,6 +90,9 @@ const INSPECTION_TABLES = `
     startedAt TEXT NOT NULL,
     completedAt TEXT,
     scorePercent REAL,
+    failedAnswers TEXT NOT NULL DEFAULT '[]', -- JSON, as in previousInspections
+    previousScorePercent REAL,
+    previousCompletedAt TEXT,
     serverId TEXT,
     updatedAt TEXT NOT NULL,
     syncedAt TEXT -- by the site's clock
@@ -103,11 +106,17 @@ const INSPECTION_TABLES = `
     inspectionId TEXT NOT NULL REFERENCES inspections ON DELETE CASCADE,
     questionId TEXT NOT NULL,
     value TEXT, -- JSON
-    inputText TEXT, -- a number as it was typed
+    inputText TEXT, -- a text, number or score as it was typed
     na INTEGER NOT NULL DEFAULT 0,
     note TEXT,
+    updatedAt TEXT,
     UNIQUE (inspectionId, questionId)
   );
+
+  -- With this trigger, an autosave is one statement and needs no explicit transaction.
+  CREATE TRIGGER updateInspectionTime AFTER UPDATE OF updatedAt ON answers BEGIN
+    UPDATE inspections SET updatedAt = NEW.updatedAt WHERE id = NEW.inspectionId;
+  END;
 `;
 
 // A `workOrders` row holds what the user sees: the site's values with the unsent edits applied.

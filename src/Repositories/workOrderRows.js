@@ -1,0 +1,72 @@
+import { replaceRows } from '../Database/replaceRows';
+import { AppError } from '../Domain/AppError';
+import { normalizeSearchText } from '../Domain/search';
+import { buildSortKey } from '../Domain/workOrderRules';
+
+const COLUMNS = [
+  'id',
+  'number',
+  'version',
+  'title',
+  'description',
+  'accountId',
+  'priority',
+  'dueDate',
+  'assigneeResourceId',
+  'assigneeGroupId',
+  'status',
+  'resolution',
+  'completedAt',
+  'completedByName',
+  'sourceInspectionId',
+  'sourceQuestionId',
+  'sourceTemplateId',
+  'sourceTemplateName',
+  'createdBy',
+  'createdAt',
+  'updatedAt',
+  'siteComments',
+  'sortKey',
+  'searchText',
+];
+
+const WORK_ORDER_ID_COLUMN_BY_TABLE = {
+  comments: 'workOrderId',
+  conflictNotices: 'workOrderId',
+  photos: 'ownerId',
+  workOrderOutbox: 'workOrderId',
+  workOrders: 'id',
+};
+
+const addDerivedColumns = row => ({
+  ...row,
+  sortKey: buildSortKey(row),
+  searchText: normalizeSearchText(`${row.title} ${row.number ?? ''}`),
+});
+
+export const writeWorkOrderRows = (database, rows) =>
+  replaceRows(database, 'workOrders', COLUMNS, rows.map(addDerivedColumns));
+
+export const findWorkOrderRow = (database, workOrderId) =>
+  database.getFirst('SELECT * FROM workOrders WHERE id = ?', [workOrderId]);
+
+export const requireWorkOrderRow = async (database, workOrderId) => {
+  const row = await findWorkOrderRow(database, workOrderId);
+  if (!row) {
+    throw new AppError(
+      'work_order_missing',
+      `Work order ${workOrderId} does not exist`,
+    );
+  }
+  return row;
+};
+
+/** Deletes the orders with their comments, photo rows, conflict notices and unsent edits. */
+export const deleteWorkOrderRows = async (transaction, workOrderIds) => {
+  for (const [table, column] of Object.entries(WORK_ORDER_ID_COLUMN_BY_TABLE)) {
+    await transaction.run(
+      `DELETE FROM ${table} WHERE ${column} IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(workOrderIds)],
+    );
+  }
+};
