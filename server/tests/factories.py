@@ -180,3 +180,14 @@ def create_occurrence(schedule=None, **overrides):
         "due_date": get_current_time().date(),
     }
     return save_record(models.Occurrence(**{**defaults, **overrides}))
+
+
+def create_record_of_each_entity():
+    """Give every download endpoint an item, with all of its nested lists filled."""
+    create_group()
+    create_resource()
+    create_occurrence()
+    create_inspection(values=[False])
+    work_order = create_work_order()
+    create_comment(work_order)
+    create_photo(work_order.id)

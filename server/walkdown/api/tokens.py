@@ -4,18 +4,25 @@ from datetime import timedelta
 from typing import Any, Literal
 from uuid import UUID
 
-from flask import g, request
+from flask import current_app, g, request
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
+from jwt import Key, PyJWTError
 
 from walkdown.errors import InvalidTokenError
-from walkdown.extensions import db
+from walkdown.extensions import db, jwt
 from walkdown.models import Login
 from walkdown.models.base import get_current_time
 from walkdown.services.logins import resume_login
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+
+
+@jwt.encode_key_loader
+@jwt.decode_key_loader
+def load_signing_key(*_: object) -> Key:
+    """Wrap the secret, because PyJWT deprecates keys that are plain strings."""
+    return Key.load(current_app.config["JWT_SECRET_KEY"], current_app.config["JWT_ALGORITHM"])
 
 
 def create_session(login: Login) -> dict[str, Any]:
