@@ -5,7 +5,10 @@ const esbuild = require('esbuild');
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const CONSOLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'server/walkdown/console');
 const OUTPUT_DIRECTORY = path.join(CONSOLE_DIRECTORY, 'dist');
-const ICON_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/ionicons/dist/svg');
+const ICON_DIRECTORY = path.join(
+  ROOT_DIRECTORY,
+  'node_modules/ionicons/dist/svg',
+);
 const ICON_SUFFIX = '-outline.svg';
 
 /** Every top-level file of an asset directory is an entry point. */
@@ -18,7 +21,10 @@ const listEntryPoints = assetDirectory =>
 const convertToSymbol = fileName =>
   fs
     .readFileSync(path.join(ICON_DIRECTORY, fileName), 'utf8')
-    .replace(/<svg[^>]*>/, `<symbol id="${path.basename(fileName, ICON_SUFFIX)}" viewBox="0 0 512 512">`)
+    .replace(
+      /<svg[^>]*>/,
+      `<symbol id="${path.basename(fileName, ICON_SUFFIX)}" viewBox="0 0 512 512">`,
+    )
     .replace('</svg>', '</symbol>');
 
 const writeIconSprite = () => {

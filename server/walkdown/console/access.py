@@ -9,6 +9,7 @@ from flask_login import LoginManager, UserMixin, current_user
 from flask_wtf import CSRFProtect
 
 from walkdown.domain.enums import Role
+from walkdown.domain.limits import MAX_JSON_BYTES
 from walkdown.errors import ServiceError
 from walkdown.models import Tenant, User
 from walkdown.models.tenant_scope import set_current_tenant_id
@@ -17,6 +18,7 @@ from walkdown.services.tenants import get_tenant_by_host_name, require_subscript
 
 CONSOLE_ROLES = (Role.SUPERVISOR, Role.ADMIN)
 PUBLIC_ENDPOINTS = ("console.auth.sign_in", "console.show_not_found")
+MAX_UPLOAD_BYTES = 64 * 1024 * 1024
 
 csrf = CSRFProtect()
 login_manager = LoginManager()
@@ -57,6 +59,10 @@ def authorize_request() -> ResponseReturnValue | None:
     elif request.endpoint not in PUBLIC_ENDPOINTS:
         next_url = request.full_path.removesuffix("?") if request.method == "GET" else None
         return redirect(url_for("console.auth.sign_in", next=next_url))
+
+    # The CSRF check reads the body, so its size limit is set first.
+    is_upload = "user" in g and request.mimetype == "multipart/form-data"
+    request.max_content_length = MAX_UPLOAD_BYTES if is_upload else MAX_JSON_BYTES
     csrf.protect()
     return None
 

@@ -6,7 +6,9 @@ const liveStatus = document.getElementById('live-status');
 let chart = drawScoreChart(panels);
 
 const replacePanels = html => {
-  const focusedIndex = [...panels.querySelectorAll('a')].indexOf(document.activeElement);
+  const focusedIndex = [...panels.querySelectorAll('a')].indexOf(
+    document.activeElement,
+  );
   chart?.destroy();
   panels.innerHTML = html;
   chart = drawScoreChart(panels);

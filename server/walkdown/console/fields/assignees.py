@@ -8,6 +8,8 @@ from wtforms.fields.choices import SelectChoice
 
 from walkdown.services.choices import list_assignable_groups, list_assignable_resources
 
+UNKNOWN_ASSIGNEE_MESSAGE = "Choose a person or a group from the list."
+
 
 class Assignee(NamedTuple):
     """At most one of the ids is set."""
@@ -49,4 +51,5 @@ class AssigneeField(SelectField):
     def process_data(self, value: Assignee | None) -> None:
         self.data = value or Assignee()
         self.coerce = parse_assignee
+        self.invalid_choice_message = self.invalid_value_message = UNKNOWN_ASSIGNEE_MESSAGE
         self.choices = [SelectChoice("", "Unassigned"), *build_assignee_choices(self.data)]

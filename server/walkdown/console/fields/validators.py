@@ -14,7 +14,7 @@ def require_value(message: str) -> Callable[[BaseForm, Field], None]:
 
     def validate_presence(form: BaseForm, field: Field) -> None:
         if not field.data:
-            raise StopValidation(None if field.errors else message)
+            raise StopValidation("" if field.errors else message)
 
     return validate_presence
 

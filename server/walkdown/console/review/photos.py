@@ -4,6 +4,7 @@ from flask import Blueprint, Response, request, send_file
 
 from walkdown.console.access import get_user
 from walkdown.domain.enums import PhotoOwnerType
+from walkdown.errors import PayloadTooLargeError, ValidationFailedError
 from walkdown.models import Photo
 from walkdown.models.base import get_current_time
 from walkdown.services.photo_files import get_photo_path
@@ -23,14 +24,20 @@ def show_photo(photo_id: UUID) -> Response:
 
 
 def store_uploaded_photos(work_order_id: UUID) -> None:
-    """Add the files of the request's `photos` input to a work order."""
+    """Store each valid file of the `photos` input, then raise one error for the invalid ones."""
+    error_messages = []
     # An empty file input is submitted as one part that has no file name.
     for file in filter(None, request.files.getlist("photos")):
-        store_photo(
-            get_user(),
-            uuid4(),
-            PhotoOwnerType.WORK_ORDER,
-            work_order_id,
-            get_current_time(),
-            file.stream,
-        )
+        try:
+            store_photo(
+                get_user(),
+                uuid4(),
+                PhotoOwnerType.WORK_ORDER,
+                work_order_id,
+                get_current_time(),
+                file.stream,
+            )
+        except (PayloadTooLargeError, ValidationFailedError) as error:
+            error_messages.append(f"{file.filename} was not added. {error.message}")
+    if error_messages:
+        raise ValidationFailedError(" ".join(error_messages))

@@ -13,7 +13,7 @@ from walkdown.console.review.work_order_forms import CloseForm, VersionedForm, W
 from walkdown.console.review.work_order_page import redirect_to_work_order
 from walkdown.domain.enums import WorkOrderStatus
 from walkdown.domain.limits import MAX_TITLE_LENGTH
-from walkdown.errors import PayloadTooLargeError, StaleWorkOrderError, ValidationFailedError
+from walkdown.errors import StaleWorkOrderError, ValidationFailedError
 from walkdown.models import Account, Answer, WorkOrder
 from walkdown.services import work_order_actions
 from walkdown.services.records import get_record
@@ -50,8 +50,6 @@ def edit_work_order(work_order_id: UUID) -> ResponseReturnValue:
     assignee = Assignee(work_order.assignee_resource_id, work_order.assignee_group_id)
     form = WorkOrderForm(obj=work_order, assignee=assignee)
     if not form.is_submitted():
-        if work_order.status == WorkOrderStatus.COMPLETED:
-            return redirect_to_work_order(work_order_id)
         form.base_version.data = work_order.version
     elif form.validate():
         base_version, values = form.data["base_version"], form.get_values()
@@ -60,8 +58,6 @@ def edit_work_order(work_order_id: UUID) -> ResponseReturnValue:
         except StaleWorkOrderError:
             form.set_values(rebase_values(work_order, base_version, values))
             return _render_stale_form(EDIT_TEMPLATE, form, work_order)
-        except ValidationFailedError as error:
-            form.form_errors.append(error.message)
         else:
             flash("Changes saved.")
             return redirect_to_work_order(work_order_id)
@@ -84,7 +80,7 @@ def close_work_order(work_order_id: UUID) -> ResponseReturnValue:
             )
         except StaleWorkOrderError:
             return _render_stale_form(CLOSE_TEMPLATE, form, work_order)
-        except (PayloadTooLargeError, ValidationFailedError) as error:
+        except ValidationFailedError as error:
             form.form_errors.append(error.message)
         else:
             flash(f"{work_order.display_number} closed.")

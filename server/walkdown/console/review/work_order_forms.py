@@ -3,6 +3,7 @@ from typing import Any
 
 from flask_wtf.file import MultipleFileField
 from wtforms import IntegerField, RadioField
+from wtforms.fields.choices import SelectChoice
 from wtforms.validators import Length
 from wtforms.widgets import HiddenInput
 
@@ -50,7 +51,7 @@ class WorkOrderForm(AssignForm):
     account_id = AccountField("Account", [require_value("Choose an account.")])
     priority = RadioField(
         "Priority",
-        choices=[(priority.value, priority.capitalize()) for priority in Priority],
+        choices=[SelectChoice(priority.value, priority.capitalize()) for priority in Priority],
         coerce=Priority,
         default=Priority.NORMAL,
     )

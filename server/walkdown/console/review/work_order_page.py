@@ -9,7 +9,7 @@ from walkdown.console.access import get_user
 from walkdown.console.fields import Assignee, render_form
 from walkdown.console.review.photos import store_uploaded_photos
 from walkdown.console.review.work_order_forms import AssignForm, CommentForm, VersionedForm
-from walkdown.errors import PayloadTooLargeError, StaleWorkOrderError, ValidationFailedError
+from walkdown.errors import StaleWorkOrderError, ValidationFailedError
 from walkdown.models import WorkOrder
 from walkdown.services import comments, work_order_actions
 from walkdown.services.records import get_record
@@ -40,7 +40,7 @@ def show_work_order(work_order_id: UUID) -> ResponseReturnValue:
 def assign_work_order(work_order_id: UUID) -> ResponseReturnValue:
     form = AssignForm(assignee=_get_assignee(get_record(WorkOrder, work_order_id)))
     if not form.validate():
-        flash("Choose a person or a group from the list.", "error")
+        flash(form.assignee.errors[0], "error")
         return redirect_to_work_order(work_order_id)
     try:
         work_order_actions.edit_work_order(
@@ -69,7 +69,7 @@ def add_photos(work_order_id: UUID) -> ResponseReturnValue:
     try:
         store_uploaded_photos(work_order.id)
         flash("Photos saved.")
-    except (PayloadTooLargeError, ValidationFailedError) as error:
+    except ValidationFailedError as error:
         flash(error.message, "error")
     return redirect_to_work_order(work_order_id)
 

@@ -11,7 +11,7 @@ from walkdown.services.inspection_pdf import theme
 from walkdown.services.inspection_pdf.elements import build_row
 from walkdown.services.photo_files import get_photo_path
 
-PHOTO_BUDGET_BYTES = 6 * 1024 * 1024
+PHOTO_BUDGET_BYTES = 7 * 1024 * 1024
 PHOTOS_PER_ROW = 3
 PHOTO_GAP = 6
 MAX_PHOTO_HEIGHT = 150

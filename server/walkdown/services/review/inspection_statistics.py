@@ -1,7 +1,7 @@
 """The dashboard's figures about inspections. An `account_id` of None means every account."""
 
 from datetime import date
-from typing import NamedTuple
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from dateutil.rrule import DAILY, MONTHLY, WEEKLY, rrule
@@ -15,7 +15,11 @@ from walkdown.models import Account, Answer, Inspection, Template
 ACCOUNT_RANKING_LENGTH = 5
 QUESTION_RANKING_LENGTH = 3
 MAX_DAYS_BY_TREND_UNIT = {"day": 31, "week": 183}
-FREQUENCIES_BY_TREND_UNIT = {"day": DAILY, "week": WEEKLY, "month": MONTHLY}
+FREQUENCIES_BY_TREND_UNIT: dict[str, Literal[1, 2, 3]] = {
+    "day": DAILY,
+    "week": WEEKLY,
+    "month": MONTHLY,
+}
 
 # Numeric rounds half up, as the score of one inspection does.
 AVERAGE_SCORE = cast(func.round(func.avg(cast(Inspection.score_percent, Numeric)), 1), Double)

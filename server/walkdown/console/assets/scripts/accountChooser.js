@@ -1,7 +1,9 @@
 import TomSelect from 'tom-select/popular';
 
 const fetchAccounts = async (searchUrl, searchText) => {
-  const response = await fetch(`${searchUrl}?${new URLSearchParams({ q: searchText })}`);
+  const response = await fetch(
+    `${searchUrl}?${new URLSearchParams({ q: searchText })}`,
+  );
   return response.json();
 };
 
@@ -17,14 +19,18 @@ const createAccountChooser = select => {
   let hasLoadFailed = false;
 
   const loadAccounts = async (searchText, addOptions) => {
-    const accounts = await fetchAccounts(searchUrl, searchText).catch(() => null);
+    const accounts = await fetchAccounts(searchUrl, searchText).catch(
+      () => null,
+    );
     hasLoadFailed = accounts === null;
     addOptions(accounts ?? []);
   };
 
   const renderNoResults = () =>
     `<div class="no-results muted">${
-      hasLoadFailed ? 'Accounts could not be loaded. Check your connection.' : 'No account matches.'
+      hasLoadFailed
+        ? 'Accounts could not be loaded. Check your connection.'
+        : 'No account matches.'
     }</div>`;
 
   return new TomSelect(select, {
@@ -44,5 +50,7 @@ const createAccountChooser = select => {
 };
 
 export const initAccountChoosers = () => {
-  document.querySelectorAll('select.account-chooser').forEach(createAccountChooser);
+  document
+    .querySelectorAll('select.account-chooser')
+    .forEach(createAccountChooser);
 };

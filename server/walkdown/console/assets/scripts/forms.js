@@ -13,7 +13,9 @@ const preventRepeatedSubmit = event => {
 
 // The back/forward cache restores a page with the attributes that it had on submit.
 const resetSubmittedForms = () => {
-  document.querySelectorAll('form[aria-busy]').forEach(form => form.removeAttribute('aria-busy'));
+  document
+    .querySelectorAll('form[aria-busy]')
+    .forEach(form => form.removeAttribute('aria-busy'));
 };
 
 const guardUnsavedInput = form => {

@@ -4,7 +4,8 @@ const MIN_REFRESH_INTERVAL_MS = 1000;
 // Keeps "2 min ago" true, and retries a refresh that failed.
 const IDLE_REFRESH_INTERVAL_MS = 60_000;
 
-const waitForTimeout = durationMs => new Promise(resolve => setTimeout(resolve, durationMs));
+const waitForTimeout = durationMs =>
+  new Promise(resolve => setTimeout(resolve, durationMs));
 
 /** Calls `refresh` after the site changes. Events during a refresh cause one more. */
 export const watchChanges = ({ refresh, onStatusChange }) => {

@@ -13,8 +13,10 @@ export const initPhotoViewer = () => {
     currentIndex = (index + links.length) % links.length;
     image.src = links[currentIndex].href;
     image.alt = links[currentIndex].querySelector('img').alt;
-    viewer.querySelector('[data-caption]').textContent = links[currentIndex].dataset.caption;
-    viewer.querySelector('[data-position]').textContent = `${currentIndex + 1} of ${links.length}`;
+    viewer.querySelector('[data-caption]').textContent =
+      links[currentIndex].dataset.caption;
+    viewer.querySelector('[data-position]').textContent =
+      `${currentIndex + 1} of ${links.length}`;
   };
 
   links.forEach((link, index) =>
@@ -26,7 +28,9 @@ export const initPhotoViewer = () => {
   );
   viewer.querySelectorAll('[data-step]').forEach(button => {
     button.hidden = links.length < 2;
-    button.addEventListener('click', () => showPhoto(currentIndex + Number(button.dataset.step)));
+    button.addEventListener('click', () =>
+      showPhoto(currentIndex + Number(button.dataset.step)),
+    );
   });
   viewer.addEventListener('keydown', ({ key }) => {
     if (key in STEP_BY_KEY) {

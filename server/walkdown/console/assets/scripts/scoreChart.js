@@ -1,10 +1,28 @@
-import { CategoryScale, Chart, Filler, LinearScale, LineController, LineElement, PointElement, Tooltip } from 'chart.js';
+import {
+  CategoryScale,
+  Chart,
+  Filler,
+  LinearScale,
+  LineController,
+  LineElement,
+  PointElement,
+  Tooltip,
+} from 'chart.js';
 
 const AXIS_STEP = 10;
 
-Chart.register(CategoryScale, Filler, LinearScale, LineController, LineElement, PointElement, Tooltip);
+Chart.register(
+  CategoryScale,
+  Filler,
+  LinearScale,
+  LineController,
+  LineElement,
+  PointElement,
+  Tooltip,
+);
 
-const getColor = name => getComputedStyle(document.body).getPropertyValue(`--color-${name}`);
+const getColor = name =>
+  getComputedStyle(document.body).getPropertyValue(`--color-${name}`);
 
 const calculateAxisMinimum = scores => {
   const lowestScore = Math.min(...scores.filter(score => score !== null));
@@ -24,13 +42,21 @@ const buildOptions = scores => ({
     },
   },
   scales: {
-    x: { border: { display: false }, grid: { display: false }, ticks: { align: 'inner', maxRotation: 0, maxTicksLimit: 5 } },
+    x: {
+      border: { display: false },
+      grid: { display: false },
+      ticks: { align: 'inner', maxRotation: 0, maxTicksLimit: 5 },
+    },
     y: {
       min: calculateAxisMinimum(scores),
       max: 100,
       border: { display: false },
       grid: { color: getColor('border'), drawTicks: false },
-      ticks: { stepSize: AXIS_STEP, padding: 8, callback: value => `${value}%` },
+      ticks: {
+        stepSize: AXIS_STEP,
+        padding: 8,
+        callback: value => `${value}%`,
+      },
     },
   },
 });

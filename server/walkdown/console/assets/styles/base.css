@@ -27,59 +27,149 @@
   --image-chevron: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='m3.5 6 4.5 4.5L12.5 6' fill='none' stroke='%23566377' stroke-width='1.6' stroke-linecap='round' stroke-linejoin='round'/%3E%3C/svg%3E");
 }
 
-*, *::before, *::after { box-sizing: border-box; }
+*,
+*::before,
+*::after {
+  box-sizing: border-box;
+}
 
-[hidden] { display: none !important; }
+[hidden] {
+  display: none !important;
+}
 
 body {
   margin: 0;
   background: var(--color-background);
   color: var(--color-text);
-  font: 400 0.9375rem/1.4 'Inter Variable', system-ui, sans-serif;
+  font:
+    400 0.9375rem/1.4 'Inter Variable',
+    system-ui,
+    sans-serif;
   overflow-wrap: break-word;
   -webkit-font-smoothing: antialiased;
 }
 
-h1, h2, h3, p, ul, ol, dl, dd, figure { margin: 0; }
+h1,
+h2,
+h3,
+p,
+ul,
+ol,
+dl,
+dd,
+figure {
+  margin: 0;
+}
 
-ul[class], ol[class] { padding: 0; list-style: none; }
+ul[class],
+ol[class] {
+  padding: 0;
+  list-style: none;
+}
 
-h1 { font-size: 1.625rem; font-weight: 700; line-height: 1.2; letter-spacing: -0.015em; }
+h1 {
+  font-size: 1.625rem;
+  font-weight: 700;
+  line-height: 1.2;
+  letter-spacing: -0.015em;
+}
 
-h2 { font-size: 1rem; font-weight: 600; }
+h2 {
+  font-size: 1rem;
+  font-weight: 600;
+}
 
-h3 { font-size: 0.9375rem; font-weight: 600; }
+h3 {
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
 
-a { color: var(--color-primary); text-underline-offset: 2px; }
+a {
+  color: var(--color-primary);
+  text-underline-offset: 2px;
+}
 
-button, input, select, textarea { color: inherit; font: inherit; }
+button,
+input,
+select,
+textarea {
+  color: inherit;
+  font: inherit;
+}
 
-:focus-visible { outline: 2px solid var(--color-primary); outline-offset: 2px; }
+:focus-visible {
+  outline: 2px solid var(--color-primary);
+  outline-offset: 2px;
+}
 
-.icon { flex: none; width: 1.25em; height: 1.25em; fill: currentcolor; vertical-align: -0.25em; }
+.icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  fill: currentcolor;
+  vertical-align: -0.25em;
+}
 
-.caption { color: var(--color-text-secondary); font-size: 0.8125rem; font-weight: 500; }
+.caption {
+  color: var(--color-text-secondary);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
 
-.muted { color: var(--color-text-secondary); }
+.muted {
+  color: var(--color-text-secondary);
+}
 
-.strong { font-weight: 600; }
+.strong {
+  font-weight: 600;
+}
 
-.text-error { color: var(--color-error); font-weight: 600; }
+.text-error {
+  color: var(--color-error);
+  font-weight: 600;
+}
 
-.text-warning { color: var(--color-warning); font-weight: 600; }
+.text-warning {
+  color: var(--color-warning);
+  font-weight: 600;
+}
 
-.prose { white-space: pre-wrap; overflow-wrap: anywhere; }
+.prose {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
 
-.nowrap { white-space: nowrap; }
+.nowrap {
+  white-space: nowrap;
+}
 
-.truncate { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+.truncate {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
 
-.text-link { font-weight: 600; text-decoration: none; }
+.text-link {
+  font-weight: 600;
+  text-decoration: none;
+}
 
-.text-link:hover { text-decoration: underline; }
+.text-link:hover {
+  text-decoration: underline;
+}
 
-.visually-hidden { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); white-space: nowrap; }
+.visually-hidden {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+  white-space: nowrap;
+}
 
 @media (prefers-reduced-motion: reduce) {
-  * { animation: none !important; transition: none !important; }
+  * {
+    animation: none !important;
+    transition: none !important;
+  }
 }

@@ -1,58 +1,161 @@
-.live-status::before { width: 10px; height: 10px; margin-right: 1px; border-radius: 50%; background: currentcolor; content: ''; }
+.live-status::before {
+  width: 10px;
+  height: 10px;
+  margin-right: 1px;
+  border-radius: 50%;
+  background: currentcolor;
+  content: '';
+}
 
-.totals { display: grid; grid-template-columns: repeat(4, minmax(0, 1fr)); gap: 16px; }
+.totals {
+  display: grid;
+  grid-template-columns: repeat(4, minmax(0, 1fr));
+  gap: 16px;
+}
 
-.total { position: relative; align-items: flex-start; gap: 3px; }
+.total {
+  position: relative;
+  align-items: flex-start;
+  gap: 3px;
+}
 
-.total:hover { border-color: var(--color-input-border); }
+.total:hover {
+  border-color: var(--color-input-border);
+}
 
-.total .row-link { font-weight: inherit; }
+.total .row-link {
+  font-weight: inherit;
+}
 
-.total .tag { white-space: normal; }
+.total .tag {
+  white-space: normal;
+}
 
-.total-value { font-size: 1.875rem; font-weight: 700; line-height: 1.3; letter-spacing: -0.02em; }
+.total-value {
+  font-size: 1.875rem;
+  font-weight: 700;
+  line-height: 1.3;
+  letter-spacing: -0.02em;
+}
 
-.panels { display: grid; grid-template-columns: minmax(0, 5fr) minmax(0, 3fr); gap: 16px; }
+.panels {
+  display: grid;
+  grid-template-columns: minmax(0, 5fr) minmax(0, 3fr);
+  gap: 16px;
+}
 
-.panels > .stack > .card:first-child { flex: 1; }
+.panels > .stack > .card:first-child {
+  flex: 1;
+}
 
-.chart { position: relative; flex: 1; min-height: 210px; }
+.chart {
+  position: relative;
+  flex: 1;
+  min-height: 210px;
+}
 
 /* Out of flow, so that the canvas follows its container when that shrinks. */
-.chart canvas { position: absolute; }
+.chart canvas {
+  position: absolute;
+}
 
-.empty-panel { display: grid; flex: 1; place-content: center; justify-items: center; gap: 10px; min-height: 120px; text-align: center; }
+.empty-panel {
+  display: grid;
+  flex: 1;
+  place-content: center;
+  justify-items: center;
+  gap: 10px;
+  min-height: 120px;
+  text-align: center;
+}
 
-.score-list { display: grid; gap: 14px; }
+.score-list {
+  display: grid;
+  gap: 14px;
+}
 
-.score-list li { position: relative; display: grid; grid-template-columns: minmax(0, 1fr) auto; gap: 4px 12px; }
+.score-list li {
+  position: relative;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  gap: 4px 12px;
+}
 
-.score-list .row-link { font-weight: 400; }
+.score-list .row-link {
+  font-weight: 400;
+}
 
-.bar { grid-column: 1 / -1; width: 100%; height: 6px; border-radius: 5px; background: var(--color-border); fill: currentcolor; }
+.bar {
+  grid-column: 1 / -1;
+  width: 100%;
+  height: 6px;
+  border-radius: 5px;
+  background: var(--color-border);
+  fill: currentcolor;
+}
 
-.bar-stacked { height: 10px; }
+.bar-stacked {
+  height: 10px;
+}
 
-.fill-success { color: var(--color-success); }
+.fill-success {
+  color: var(--color-success);
+}
 
-.fill-warning { color: var(--color-warning-fill); }
+.fill-warning {
+  color: var(--color-warning-fill);
+}
 
-.fill-error { color: var(--color-error); }
+.fill-error {
+  color: var(--color-error);
+}
 
-.outcomes { display: grid; grid-template-columns: repeat(3, 1fr); }
+.outcomes {
+  display: grid;
+  grid-template-columns: repeat(3, 1fr);
+}
 
-.outcomes dd { font-size: 1.375rem; font-weight: 700; line-height: 1.3; }
+.outcomes dd {
+  font-size: 1.375rem;
+  font-weight: 700;
+  line-height: 1.3;
+}
 
-.dot { display: inline-block; width: 8px; height: 8px; margin-right: 6px; border-radius: 50%; background: currentcolor; }
+.dot {
+  display: inline-block;
+  width: 8px;
+  height: 8px;
+  margin-right: 6px;
+  border-radius: 50%;
+  background: currentcolor;
+}
 
-.first-steps { display: grid; grid-template-columns: repeat(auto-fit, minmax(240px, 1fr)); gap: 12px; }
+.first-steps {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
+  gap: 12px;
+}
 
-.first-steps li { position: relative; display: flex; align-items: center; gap: 12px; padding: 12px; border: 1px solid var(--color-border); border-radius: var(--radius-input); }
+.first-steps li {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 12px;
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-input);
+}
 
-.first-steps li:hover { border-color: var(--color-primary); }
+.first-steps li:hover {
+  border-color: var(--color-primary);
+}
 
 @media (max-width: 900px) {
-  .totals { grid-template-columns: repeat(2, minmax(0, 1fr)); }
+  .totals {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
 
-  .panels { grid-template-columns: minmax(0, 1fr); }
+  .panels {
+    grid-template-columns: minmax(0, 1fr);
+  }
 }

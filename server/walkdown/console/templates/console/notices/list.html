@@ -45,8 +45,10 @@
                   {{ ui.tag("Sent", "success", "checkmark") }}<span class="caption">{{ notice.sent_at|date_time }}</span>
                 {% elif notice.status == "failed" %}
                   {{ ui.tag("Failed", "error", "alert-circle") }}<span class="caption">{{ notice.attempt_count|count_of("attempt") }}</span>
+                {% elif notice.last_error %}
+                  {{ ui.tag("Waiting", "warning", "time") }}<span class="caption">Next attempt {{ notice.next_attempt_at|date_time }}</span>
                 {% else %}
-                  {{ ui.tag("Waiting", "warning", "time") }}<span class="caption">Next attempt by {{ notice.next_attempt_at|date_time }}</span>
+                  {{ ui.tag("Waiting", "warning", "time") }}<span class="caption">{{ "Goes out with its photos" if notice.photo_ids else "Goes out shortly" }}</span>
                 {% endif %}
               </div>
               {% if notice.last_error and notice.status != "sent" %}<p class="field-error prose">{{ notice.last_error }}</p>{% endif %}

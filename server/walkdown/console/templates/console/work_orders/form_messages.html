@@ -7,8 +7,8 @@
 {% if missed_history is defined %}
   <div class="card" role="alert">
     {% call ui.banner("warning", "This work order changed while you had it open") %}
-      {% if work_order.status == "completed" %}
-        It is now closed, so what you typed is not saved. It is still below, to copy into a comment.
+      {% if form.resolution and work_order.status == "completed" %}
+        It is already closed, so your resolution is not saved. It is still below, to copy into a comment.
       {% else %}
         What you typed is kept below, but not saved yet. Check these changes, then save again.
       {% endif %}

@@ -10,6 +10,7 @@
 {% block subtitle %}{{ work_order.display_number }} · {{ work_order.account.name }}{% endblock %}
 
 {% block actions %}
+  {{ ui.button("Edit", "secondary", "create", url_for("console.work_order_editing.edit_work_order", work_order_id=work_order.id)) }}
   {% if is_closed %}
     {{ ui.button("Reopen", "secondary", "arrow-undo", type="button", attributes={"data-open-dialog": "reopen"}) }}
     {% call forms.confirm_dialog("reopen", "Reopen " ~ work_order.display_number ~ "?", url_for(".reopen_work_order", work_order_id=work_order.id), "Reopen work order", "primary") %}
@@ -17,7 +18,6 @@
       <input type="hidden" name="base_version" value="{{ work_order.version }}">
     {% endcall %}
   {% else %}
-    {{ ui.button("Edit", "secondary", "create", url_for("console.work_order_editing.edit_work_order", work_order_id=work_order.id)) }}
     {{ ui.button("Close work order", "primary", "checkmark-circle", url_for("console.work_order_editing.close_work_order", work_order_id=work_order.id)) }}
   {% endif %}
 {% endblock %}

@@ -1,0 +1,189 @@
+import { SAMPLE_PHOTO_PATH } from '../../dev/fakes/fakePhotoPicker';
+import { createDemoSite, createTestSite } from '../../dev/testing/testSite';
+import { getButton } from '../steps/shell';
+import { openConsolePage, signInToConsole } from './consolePage';
+import { uploadInspection } from './uploadInspection';
+
+// Each function here opens review pages in turn and awaits `onPage(name)` at each one.
+
+const buildLongText = length =>
+  'Überprüfung of the north-east mezzanine sprinkler риск valve '
+    .repeat(100)
+    .slice(0, length);
+
+const buildLongWord = length => 'W'.repeat(length);
+
+const clickAndLoad = async (page, locator) => {
+  await Promise.all([page.waitForEvent('load'), locator.click()]);
+};
+
+const visitPaths = async (page, site, onPage, pathsByName) => {
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await openConsolePage(page, site, path);
+    await page
+      .getByText('Connecting', { exact: true })
+      .waitFor({ state: 'hidden' });
+    await onPage(name);
+  }
+};
+
+const visitSignedOutPages = async (page, onPage) => {
+  const site = await createTestSite();
+  await visitPaths(page, site, onPage, { 'sign-in': '/' });
+  await page.getByLabel('User name').fill('supervisor');
+  await page.getByLabel('Password').fill('wrong');
+  await clickAndLoad(page, getButton(page, 'Sign in'));
+  await onPage('sign-in-refused');
+  await site.endSubscription();
+  await visitPaths(page, site, onPage, { 'error-subscription-ended': '/' });
+};
+
+const visitEmptyPages = async (page, onPage) => {
+  const site = await createTestSite({ accounts: [], parties: [] });
+  await signInToConsole(page, site, 'admin');
+  await visitPaths(page, site, onPage, {
+    'dashboard-empty': '/',
+    'inspections-empty': '/inspections',
+    'work-orders-empty': '/work-orders',
+    'notices-empty': '/notices',
+    'error-not-found': '/missing',
+    password: '/password',
+  });
+  await clickAndLoad(page, getButton(page, 'Change password'));
+  await onPage('password-invalid');
+};
+
+const visitDemoPages = async (page, onPage) => {
+  const site = await createDemoSite();
+  const { answers, comments } = await site.getState();
+  const answer = answers.find(
+    ({ photoIds, isFailed }) => isFailed && photoIds.length > 0,
+  );
+  await signInToConsole(page, site, 'admin');
+  await visitPaths(page, site, onPage, {
+    dashboard: '/',
+    'dashboard-filtered': `/?account=${site.accounts[0].id}&period=custom`,
+    inspections: '/inspections?period=7',
+    'inspections-no-match': '/inspections?q=zeppelin',
+    'inspections-failed-question': `/inspections?question=${answer.questionId}`,
+    'inspection-report': `/inspections/${answer.inspectionId}`,
+    'work-orders': '/work-orders',
+    'work-orders-no-match': '/work-orders?q=zeppelin',
+    'work-order': `/work-orders/${comments[0].workOrderId}`,
+    notices: '/notices',
+    'notices-failed': '/notices?status=failed',
+    'notices-no-match': '/notices?q=zeppelin',
+  });
+};
+
+const visitWorkOrderForms = async (page, onPage) => {
+  const site = await createTestSite({
+    workOrders: [{ description: 'Steady drip from the trap.' }],
+  });
+  const workOrderId = site.workOrders[0].id;
+  await signInToConsole(page, site);
+
+  await visitPaths(page, site, onPage, {
+    'work-order-edit': `/work-orders/${workOrderId}/edit`,
+  });
+  await site.editWorkOrder(workOrderId, {
+    priority: 'urgent',
+    assigneeGroupId: site.groups[0].id,
+  });
+  await clickAndLoad(page, getButton(page, 'Save changes'));
+  await onPage('work-order-edit-stale');
+  await clickAndLoad(page, getButton(page, 'Save changes'));
+
+  await clickAndLoad(
+    page,
+    page.getByRole('link', { name: 'Close work order' }),
+  );
+  await clickAndLoad(page, getButton(page, 'Close work order'));
+  await onPage('work-order-close-invalid');
+  await page
+    .getByLabel('Resolution')
+    .fill('Replaced the trap and both washers.');
+  await page
+    .getByLabel('Photos of the finished work')
+    .setInputFiles(SAMPLE_PHOTO_PATH);
+  await clickAndLoad(page, getButton(page, 'Close work order'));
+  await onPage('work-order-closed');
+
+  await page.reload();
+  await page.getByRole('link', { name: 'Photo 1' }).click();
+  await onPage('photo-viewer');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Reopen').click();
+  await onPage('work-order-reopen');
+
+  await visitPaths(page, site, onPage, {
+    'work-order-new': '/work-orders/new',
+  });
+  await clickAndLoad(page, getButton(page, 'Create work order'));
+  await onPage('work-order-new-invalid');
+  await page.getByPlaceholder('Search by name or code').click();
+  await page.getByRole('option', { name: 'Cedar Park' }).waitFor();
+  await onPage('account-chooser');
+};
+
+const visitLongestTextPages = async (page, onPage) => {
+  const choice = buildLongText(119).trim();
+  const questions = [
+    { text: buildLongText(1000), type: 'yesNo' },
+    {
+      text: buildLongWord(249),
+      type: 'choice',
+      choices: [choice, 'Good'],
+      failedChoices: [choice],
+    },
+    { text: 'Anything else?', type: 'text' },
+  ];
+  const site = await createTestSite({
+    name: buildLongText(120),
+    accounts: [
+      {
+        name: buildLongText(200),
+        code: buildLongWord(50),
+        address: buildLongText(500),
+      },
+    ],
+    groups: [{ name: buildLongWord(120) }],
+    templates: [
+      {
+        name: buildLongText(120),
+        sections: [{ title: buildLongText(120), questions }],
+      },
+    ],
+    workOrders: [
+      {
+        title: buildLongWord(120),
+        description: buildLongText(5000),
+        assigneeGroupName: buildLongWord(120),
+      },
+    ],
+  });
+  const workOrderId = site.workOrders[0].id;
+  await site.addComment(workOrderId, buildLongWord(1000));
+  const inspectionId = await uploadInspection(site, [
+    { value: false, note: buildLongText(2000), photoCount: 5 },
+    { value: choice },
+    { value: buildLongText(2000) },
+  ]);
+  await signInToConsole(page, site);
+  await visitPaths(page, site, onPage, {
+    'dashboard-longest': '/',
+    'inspections-longest': '/inspections',
+    'inspection-report-longest': `/inspections/${inspectionId}`,
+    'work-orders-longest': `/work-orders?account=${site.accounts[0].id}`,
+    'work-order-longest': `/work-orders/${workOrderId}`,
+    'notices-longest': '/notices',
+  });
+};
+
+export const VISITORS_BY_PAGE_GROUP = {
+  'signed-out pages': visitSignedOutPages,
+  'empty pages': visitEmptyPages,
+  'pages with demo data': visitDemoPages,
+  'work order forms': visitWorkOrderForms,
+  'pages with the longest text': visitLongestTextPages,
+};
