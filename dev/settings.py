@@ -30,6 +30,8 @@ def build_development_settings(**overrides: object) -> Settings:
         "mail_server": LOOPBACK_ADDRESS,
         "mail_security": "none",
         "mail_default_sender": "notices@walkdown.example",
+        # The demo passwords are public, so slow hashing would protect nothing.
+        "password_hash_method": "pbkdf2:sha256:1",
         "site_url_template": f"http://{{host_name}}:{get_port()}",
         # The browser preview is served from another port, which is another origin.
         "socketio_allowed_origins": "*",

@@ -35,6 +35,8 @@ def load_demo_data(host_name: str) -> None:
 
 def load_demo_site(host_name: str) -> None:
     """Create Lakeview Schools at `host_name`, with its history, and make it the current tenant."""
+    # Every service call commits, which would reload the site and its users hundreds of times.
+    db.session().expire_on_commit = False
     random = Random(RANDOM_SEED)
     definition = read_data_file("sites/lakeview")
     site = create_site(definition, host_name)

@@ -20,8 +20,9 @@ from walkdown.services.inspections import store_inspection
 
 # The dashboard shows 90 days and compares them with the 90 days before.
 PERIOD_DAYS = 90
-UNSCHEDULED_VISIT_COUNT = 150
-PREVIOUS_PERIOD_VISIT_COUNT = 60
+UNSCHEDULED_VISIT_COUNT = 104
+PREVIOUS_PERIOD_VISIT_COUNT = 26
+MAX_PHOTO_AGE = timedelta(days=21)
 # Occurrences that were due in these last days stay uncompleted, so that phones show some overdue.
 OVERDUE_DAYS = 2
 MISSED_PROBABILITY = 0.06
@@ -93,8 +94,8 @@ def upload_inspection(site: DemoSite, visit: Visit, random: Random) -> UUID:
 def _answer_questions(
     site: DemoSite, visit: Visit, inspector: User, random: Random
 ) -> list[Definition]:
-    age_in_periods = (get_current_time() - visit.completed_at) / timedelta(days=PERIOD_DAYS)
-    age_factor = min(0.5 + age_in_periods, 1.35)
+    age = get_current_time() - visit.completed_at
+    age_factor = min(0.5 + age.days / PERIOD_DAYS, 1.35)
     probability = FAILURE_PROBABILITIES_BY_ACCOUNT[visit.account_code] * age_factor
     answers = []
     for question in site.templates[visit.template_name].questions:
@@ -104,7 +105,7 @@ def _answer_questions(
             "failureFactor", 1
         )
         answer = build_answer(question, is_failed, random)
-        if is_failed and "photo" in question:
+        if is_failed and "photo" in question and age < MAX_PHOTO_AGE:
             photo_id = upload_photo(
                 inspector,
                 question["photo"],

@@ -17,7 +17,7 @@ from walkdown.schemas.work_orders import WorkOrderMutationSchema
 from walkdown.services.comments import add_comment
 from walkdown.services.work_order_mutations import apply_mutation
 
-ROUTINE_JOB_COUNT = 150
+ROUTINE_JOB_COUNT = 50
 ROUTINE_JOB_MIN_AGE_DAYS = 21
 ROUTINE_JOB_DURATIONS_HOURS = [2, 3, 22, 25, 44, 46, 49, 71, 96, 168]
 

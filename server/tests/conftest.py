@@ -7,7 +7,7 @@ import pytest
 from flask import has_app_context
 from flask.testing import FlaskClient
 
-from dev.database import create_temporary_database
+from dev.database import create_temporary_database, migrate_database
 from walkdown.app import create_app
 from walkdown.config import Settings
 from walkdown.extensions import db, limiter, mail
@@ -49,8 +49,7 @@ def session_app(settings):
     app.test_client_class = IsolatedClient
     app.extensions["mail"].suppress = True
     app.extensions["celery"].conf.task_eager_propagates = True
-    with app.app_context():
-        db.create_all()
+    migrate_database(app)
     yield app
     with app.app_context():
         db.engine.dispose()

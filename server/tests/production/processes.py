@@ -4,21 +4,13 @@ import os
 import signal
 import subprocess
 import sys
-import time
 
 import requests
 
 from dev.smtp_sink import find_free_port
+from tests.sync_helpers import wait_until
 
 TIMEOUT_SECONDS = 90
-POLL_INTERVAL_SECONDS = 0.05
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, f"Condition not met within {TIMEOUT_SECONDS} s"
-        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 class ServiceProcess:
@@ -45,7 +37,7 @@ class ServiceProcess:
                 stderr=subprocess.STDOUT,
                 start_new_session=True,
             )
-        wait_until(self.is_ready)
+        wait_until(self.is_ready, TIMEOUT_SECONDS)
 
     def is_ready(self):
         assert self.process.poll() is None, self.read_log()

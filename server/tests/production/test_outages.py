@@ -9,7 +9,7 @@ from tests.factories import (
 )
 from tests.payloads import build_inspection_payload
 from tests.production.phone import sign_in
-from tests.production.processes import wait_until
+from tests.sync_helpers import wait_until
 from walkdown.domain.enums import NoticeStatus
 from walkdown.extensions import db
 from walkdown.models import CompletionNotice
