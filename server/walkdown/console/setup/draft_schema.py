@@ -16,7 +16,7 @@ class DraftText(fields.String):
 class DraftNumber(fields.Field[float | str]):
     """A number, or the text that the admin typed in its place."""
 
-    def _deserialize(self, value: Any, *arguments: Any, **options: Any) -> float | str:
+    def _deserialize(self, value: object, *arguments: Any, **options: Any) -> float | str:
         if isinstance(value, str):
             return DraftText().deserialize(value)
         number = fields.Float().deserialize(value)

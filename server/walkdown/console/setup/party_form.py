@@ -15,7 +15,7 @@ from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import InterestedParty
 from walkdown.services.interested_parties import PartyValues
 
-CHANNEL_LABELS = {NoticeChannel.EMAIL: "Email", NoticeChannel.SMS: "SMS"}
+CHANNEL_LABELS: dict[str, str] = {NoticeChannel.EMAIL: "Email", NoticeChannel.SMS: "SMS"}
 ADDRESS_FIELD_NAMES = {NoticeChannel.EMAIL: "email_address", NoticeChannel.SMS: "phone_number"}
 
 # 7 to 15 digits, with the punctuation that people write between them.

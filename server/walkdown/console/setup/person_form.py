@@ -14,7 +14,7 @@ from walkdown.domain.limits import MAX_NAME_LENGTH, MAX_USERNAME_LENGTH
 from walkdown.models import Resource, User
 from walkdown.services.people import LoginValues, PersonValues
 
-ROLE_LABELS = {
+ROLE_LABELS: dict[str, str] = {
     Role.FIELD_WORKER: "Field worker",
     Role.SUPERVISOR: "Supervisor",
     Role.ADMIN: "Admin",

@@ -22,7 +22,7 @@ from walkdown.services.schedules import ScheduleValues
 class RecurrenceForm(ConsoleForm):
     frequency = RadioField(
         "Repeats",
-        choices={frequency: frequency.capitalize() for frequency in Frequency},
+        choices={frequency.value: frequency.capitalize() for frequency in Frequency},
         coerce=Frequency,
         default=Frequency.MONTHLY,
     )

@@ -13,7 +13,6 @@ from walkdown.console.access import get_user
 from walkdown.console.setup.draft_schema import DraftRequestSchema
 from walkdown.console.setup.question_types import QUESTION_TYPE_LABELS
 from walkdown.console.template_helpers import format_local_day
-from walkdown.domain.limits import MAX_JSON_BYTES
 from walkdown.errors import ValidationFailedError
 from walkdown.services import template_drafts
 from walkdown.services.template_drafts import Content, EditableTemplate, StaleDraftError
@@ -91,7 +90,6 @@ def report_oversized_request(error: RequestEntityTooLarge) -> ResponseReturnValu
 
 
 def _load_request() -> tuple[UUID | None, Content]:
-    request.max_content_length = MAX_JSON_BYTES
     body = DraftRequestSchema().load(request.get_json())
     return body["revision_id"], body["content"]
 

@@ -11,6 +11,7 @@ from walkdown.services.imports.sheets import Sheet, UnreadableFileError, collect
 
 DELIMITERS = ("\t", ";", ",", "|")
 SAMPLE_ROW_COUNT = 50
+MIN_SPLIT_ROW_RATIO = 1 / 3
 
 # Exports write ="007" so that Excel keeps the leading zeros.
 TEXT_FORMULA = re.compile(r'^="([^"]*)"$')
@@ -32,17 +33,19 @@ def read_csv(content: bytes) -> Sheet:
 
 def _choose_delimiter(text: str) -> str:
     """Return the delimiter that splits most rows evenly. `csv.Sniffer` fails on title rows."""
-    ratios = {delimiter: _measure_even_row_ratio(text, delimiter) for delimiter in DELIMITERS}
-    best_delimiter = max(DELIMITERS, key=lambda delimiter: ratios[delimiter])
-    return best_delimiter if ratios[best_delimiter] > 0 else ","
+    row_counts = {delimiter: _count_even_rows(text, delimiter) for delimiter in DELIMITERS}
+    # A file of one column gets the first delimiter, the tab, which leaves its punctuation intact.
+    return max(DELIMITERS, key=lambda delimiter: row_counts[delimiter])
 
 
-def _measure_even_row_ratio(text: str, delimiter: str) -> float:
-    """Return the share of the first rows that have the commonest column count above 1."""
-    filled_rows = filter(any, _parse_rows(text, delimiter, is_strict=False))
-    column_counts = [len(cells) for cells in islice(filled_rows, SAMPLE_ROW_COUNT)]
-    frequencies = Counter(count for count in column_counts if count > 1)
-    return max(frequencies.values()) / len(column_counts) if frequencies else 0
+def _count_even_rows(text: str, delimiter: str) -> int:
+    """Count the first rows that `delimiter` splits into the commonest number of cells."""
+    rows = filter(None, _parse_rows(text, delimiter, is_strict=False))
+    cell_counts = [len(cells) for cells in islice(rows, SAMPLE_ROW_COUNT)]
+    frequencies = Counter(cell_count for cell_count in cell_counts if cell_count > 1)
+    if frequencies.total() <= len(cell_counts) * MIN_SPLIT_ROW_RATIO:
+        return 0
+    return max(frequencies.values())
 
 
 def _parse_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[str]]:

@@ -21,7 +21,8 @@ def read_sheets(file_name: str, content: bytes) -> list[Sheet]:
         raise UnreadableFileError(
             f"The file is larger than {MAX_FILE_MEGABYTES} MB. Split it into smaller files."
         )
-    sheets = read_xlsx(content) if suffix in WORKBOOK_SUFFIXES else [read_csv(content)]
+    is_workbook = bool(content) and suffix in WORKBOOK_SUFFIXES
+    sheets = read_xlsx(content) if is_workbook else [read_csv(content)]
     filled_sheets = [sheet for sheet in sheets if sheet.rows]
     if not filled_sheets:
         raise UnreadableFileError("The file is empty.")

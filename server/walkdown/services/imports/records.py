@@ -1,10 +1,10 @@
 """Applies a column mapping to a sheet and converts its cells, collecting errors by row."""
 
-import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
+from walkdown.services.imports.cell_numbers import list_number_readings
 from walkdown.services.imports.columns import ColumnMapping
 from walkdown.services.imports.sheets import Sheet
 
@@ -14,9 +14,6 @@ TRUE_WORDS = {"yes", "y", "true", "t", "1", "x", "✓", "✔", "required", "mand
 FALSE_WORDS = {"no", "n", "false", "f", "0", "optional", "inactive", "deactivated"}
 BLANK_MARKERS = {"", "-", "–", "—", "n/a", "na", "none", "null"}
 SPREADSHEET_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
-
-DECIMAL_NUMBER = re.compile(r"[+-]?([0-9]+([.,][0-9]*)?|[.,][0-9]+)([eE][+-]?[0-9]{1,2})?")
-POSSIBLE_THOUSANDS = re.compile(r"[+-]?[1-9][0-9]{0,2}(?P<separator>[.,])[0-9]{3}")
 
 
 class CellError(Exception):
@@ -56,22 +53,18 @@ class Record:
         return text.casefold() in TRUE_WORDS
 
     def get_number(self, key: str, label: str, default: float | None = None) -> float | None:
-        """Accept a decimal point or comma, and refuse one that may separate thousands."""
         text = self.get_optional_text(key)
         if text is None:
             return default
-        digits = text.replace("−", "-")
-        if not DECIMAL_NUMBER.fullmatch(digits):
-            raise CellError(f"{label} is “{text}”. Use a plain number, such as 2.5 or 1500.")
-        match = POSSIBLE_THOUSANDS.fullmatch(digits)
-        # Locales that separate thousands with a point export CSV with semicolons.
-        if match and (match["separator"] == "," or self.delimiter == ";"):
+        readings = list_number_readings(text, self.delimiter)
+        if not readings:
+            raise CellError(f"{label} is “{text}”. Use a plain number, such as -18 or 2.5.")
+        if len(readings) > 1:
             raise CellError(
                 f"{label} “{text}” could be a decimal or thousands. "
-                f"Write {text}0 or {text.replace(match['separator'], '')}."
+                "Remove the separator, or use another number of decimal places."
             )
-        number = float(digits.replace(",", "."))
-        return int(number) if number.is_integer() else number
+        return readings[0]
 
 
 def check_length(text: str | None, label: str, max_length: int) -> None:

@@ -5,13 +5,23 @@ import re
 import zipfile
 import zlib
 from datetime import datetime
-from typing import Any
+from itertools import islice
+from typing import TYPE_CHECKING, cast
 from xml.etree.ElementTree import ParseError
 
 from openpyxl import load_workbook
 
-from walkdown.services.imports.sheets import Sheet, UnreadableFileError, collect_rows
+from walkdown.services.imports.sheets import (
+    MAX_COLUMN_COUNT,
+    Sheet,
+    UnreadableFileError,
+    collect_rows,
+)
 
+if TYPE_CHECKING:
+    from openpyxl.worksheet._read_only import ReadOnlyWorksheet
+
+EXCEL_ROW_COUNT = 1_048_576
 MAX_UNCOMPRESSED_BYTES = 40_000_000
 ZERO_PADDED_FORMAT = re.compile("0{2,}")
 
@@ -32,7 +42,7 @@ def read_xlsx(content: bytes) -> list[Sheet]:
         _check_uncompressed_size(content)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
         return [
-            _read_worksheet(worksheet)
+            _read_worksheet(cast("ReadOnlyWorksheet", worksheet))
             for worksheet in workbook.worksheets
             if worksheet.sheet_state == "visible"
         ]
@@ -51,12 +61,12 @@ def _check_uncompressed_size(content: bytes) -> None:
             )
 
 
-def _read_worksheet(worksheet: Any) -> Sheet:
+def _read_worksheet(worksheet: "ReadOnlyWorksheet") -> Sheet:
     # Some exporters declare a wrong range, which read-only mode would trust.
     worksheet.reset_dimensions()
     rows = collect_rows(
-        [_format_cell(cell.value, cell.number_format) for cell in cells]
-        for cells in worksheet.iter_rows()
+        [_format_cell(cell.value, cell.number_format) for cell in cells[: MAX_COLUMN_COUNT + 1]]
+        for cells in islice(worksheet.iter_rows(), EXCEL_ROW_COUNT)
     )
     return Sheet(name=worksheet.title, rows=rows)
 
@@ -69,8 +79,9 @@ def _format_cell(value: object, number_format: str | None) -> str:
     if isinstance(value, int | float):
         # Excel displays 15 significant digits.
         digits = f"{value:.15g}"
-        is_zero_padded = number_format and ZERO_PADDED_FORMAT.fullmatch(number_format)
-        return digits.zfill(len(number_format or "")) if is_zero_padded else digits
+        if number_format and ZERO_PADDED_FORMAT.fullmatch(number_format):
+            return digits.zfill(len(number_format))
+        return digits
     if isinstance(value, datetime):
         return value.date().isoformat()
     return str(value)
