@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRegisterOpenSheet } from '../Context/SheetHostContext';
 import useBackButton from '../Hooks/useBackButton';
@@ -14,6 +14,7 @@ import SheetSurface from './SheetSurface';
  * component inside the sheet.
  */
 const BottomSheet = ({ visible, onClose, ...contentProps }) => {
+  const sheetId = useId();
   const registerOpenSheet = useRegisterOpenSheet();
   const [isMounted, setIsMounted] = useState(false);
   // The content stays as it was during the closing animation, when its record may be gone.
@@ -48,6 +49,8 @@ const BottomSheet = ({ visible, onClose, ...contentProps }) => {
   return (
     <Portal>
       <SheetSurface
+        // The portal host renders its sheets as a list and gives them no keys.
+        key={sheetId}
         visible={visible}
         fullHeight={displayedProps.fullHeight}
         onDismiss={onClose}

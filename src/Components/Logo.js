@@ -1,7 +1,7 @@
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { lightPalette } from '../Theme/palettes';
 
-const Logo = ({ size = 72 }) => (
+const Logo = ({ size }) => (
   <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
     <Rect width={64} height={64} rx={16} fill={lightPalette.surface} />
     <G fill="none" strokeWidth={7} strokeLinecap="round" strokeLinejoin="round">

@@ -37,6 +37,7 @@ const SheetSurface = ({
     >
       <ActionSheet
         ref={sheetRef}
+        isModal={false}
         // The pan gesture would take the scrolling of a full-height sheet's list.
         gestureEnabled={!fullHeight}
         // The library adds a back handler on each layout and removes only the last, so BottomSheet has its own.

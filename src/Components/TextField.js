@@ -65,6 +65,7 @@ const TextField = ({
         {icon && <Icon name={icon} color="textSecondary" style={styles.icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint || undefined}
           value={value}
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}

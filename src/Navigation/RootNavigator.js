@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import SheetHost from '../Components/SheetHost';
 import FirstSyncScreen from '../Screens/Auth/FirstSyncScreen';
@@ -52,9 +52,15 @@ const RootNavigator = () => {
   const sessionStage = useSelector(selectSessionStage);
   const navigationTheme = useNavigationTheme();
   const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
-    cardStyle: styles.card,
+    // In landscape, Android's navigation bar or a cutout is at the side.
+    cardStyle: {
+      flex: 1,
+      paddingLeft: insets.left,
+      paddingRight: insets.right,
+    },
     animation: isMotionReduced ? 'none' : undefined,
   };
 
@@ -72,9 +78,5 @@ const RootNavigator = () => {
     </NavigationContainer>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});
 
 export default RootNavigator;

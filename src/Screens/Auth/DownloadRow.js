@@ -10,6 +10,10 @@ const describeDownload = download => {
   if (!download) {
     return 'Waiting';
   }
+  // A resumed download receives nothing for the entities that it had already finished.
+  if (download.isDone && download.receivedCount === 0) {
+    return 'Up to date';
+  }
   const receivedCount = formatNumber(download.receivedCount);
   return download.isDone || !download.totalCount
     ? `${receivedCount} downloaded`

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FormScrollView from '../../Components/FormScrollView';
 import Logo from '../../Components/Logo';
@@ -8,10 +8,12 @@ import { spacing } from '../../Theme/tokens';
 import SignInForm from './SignInForm';
 
 const FORM_OVERLAP = 60;
+const SHORT_WINDOW_HEIGHT = 740;
 
 const SignInScreen = () => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -20,8 +22,8 @@ const SignInScreen = () => {
         style={styles.scrollView}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
-        <View style={styles.brand}>
-          <Logo />
+        <View style={[styles.brand, isShortWindow && styles.shortBrand]}>
+          <Logo size={isShortWindow ? 48 : 72} />
           <Text variant="display" color="onHeader" style={styles.productName}>
             Walkdown
           </Text>
@@ -51,6 +53,10 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingTop: 40,
     paddingBottom: FORM_OVERLAP + 40,
     backgroundColor: colors.header,
+  },
+  shortBrand: {
+    paddingTop: spacing.sm,
+    paddingBottom: FORM_OVERLAP + spacing.screen,
   },
   productName: { marginTop: spacing.card, marginBottom: 2 },
   content: {
