@@ -2,6 +2,7 @@
 
 import logging
 from pathlib import Path
+from typing import Any
 
 from flask import Flask
 from socketio import RedisManager
@@ -46,17 +47,17 @@ def _init_extensions(app: Flask, settings: Settings) -> None:
     mail.init_app(app)
     limiter.init_app(app)
     compress.init_app(app)
-    socketio.init_app(
-        app,
-        async_mode=settings.socketio_async_mode,
-        client_manager=_create_socketio_manager(settings.redis_url),
-        cors_allowed_origins=settings.socketio_allowed_origins,
+    socketio.init_app(app, **_build_socketio_options(settings))
+
+
+def _build_socketio_options(settings: Settings) -> dict[str, Any]:
+    client_manager = None
+    if settings.redis_url is not None:
+        client_manager = RedisManager(settings.redis_url, redis_options=REDIS_CLIENT_OPTIONS)
+    return {
+        "async_mode": settings.socketio_async_mode,
+        "client_manager": client_manager,
+        "cors_allowed_origins": settings.socketio_allowed_origins,
         # Long polling needs sticky sessions, which gunicorn's workers do not have.
-        transports=["websocket"],
-    )
-
-
-def _create_socketio_manager(redis_url: str | None) -> RedisManager | None:
-    if redis_url is None:
-        return None
-    return RedisManager(redis_url, redis_options=REDIS_CLIENT_OPTIONS)
+        "transports": ["websocket"],
+    }

@@ -9,6 +9,7 @@ from tests.factories import (
 )
 from tests.payloads import build_inspection_payload
 from tests.production.phone import sign_in
+from tests.production.processes import TIMEOUT_SECONDS
 from tests.sync_helpers import wait_until
 from walkdown.domain.enums import NoticeStatus
 from walkdown.extensions import db
@@ -35,7 +36,9 @@ def list_notices():
 
 
 def wait_until_notices_are_sent():
-    wait_until(lambda: {notice.status for notice in list_notices()} == {NoticeStatus.SENT})
+    wait_until(
+        lambda: {notice.status for notice in list_notices()} == {NoticeStatus.SENT}, TIMEOUT_SECONDS
+    )
 
 
 def test_two_workers_send_each_notice_once(celery_worker, smtp_sink, upload_inspections):
@@ -48,14 +51,14 @@ def test_two_workers_send_each_notice_once(celery_worker, smtp_sink, upload_insp
 def test_notices_arrive_after_redis_recovers(
     celery_worker, redis_server, smtp_sink, upload_inspections
 ):
-    upload_inspections(2)
+    upload_inspections(7)
     redis_server.kill()
     upload_inspections(3)
 
     redis_server.start()
 
     wait_until_notices_are_sent()
-    assert len(smtp_sink.messages) == 5
+    assert len(smtp_sink.messages) == 10
 
 
 def test_notices_arrive_after_the_mail_server_recovers(

@@ -23,13 +23,15 @@ def register_tasks(app: Flask) -> None:
     retry_seconds = app.config["NOTICE_RETRY_SECONDS"]
     celery_app = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
-        broker_url=redis_url or "memory://",
+        broker_url=redis_url or "memory://localhost",
         # A worker waits for the broker indefinitely. A publisher gives up at once, because
         # PostgreSQL records what is pending and the periodic tasks queue it again.
         broker_connection_max_retries=None,
         broker_transport_options={
             "max_retries": 0,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            # With emulation, Celery 5.7 exits if Redis stops while it holds a prefetched task.
+            "ack_emulation": False,
         },
         task_publish_retry=False,
         task_always_eager=redis_url is None,

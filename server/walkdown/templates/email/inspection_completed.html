@@ -21,7 +21,7 @@
 <div style="margin-bottom: 10px; padding: 14px; border: 1px solid {{ ui.colors.border }}; border-radius: 12px;">
   <div style="margin-bottom: 6px; font-weight: 600;">{{ item.question.text }}</div>
   {{ ui.tag(item.answer_text, "error") }}
-  {% if item.allowed_range_text %}{{ ui.tag(item.allowed_range_text, "neutral") }}{% endif %}
+  {% if item.allowed_range_text %}{{ ui.tag("Allowed: " ~ item.allowed_range_text, "neutral") }}{% endif %}
   {% for work_order in item.work_orders %}{{ ui.tag(work_order.display_number ~ " created", "primary") }} {% endfor %}
   {% if item.answer.note %}
   <div style="margin-top: 8px; color: {{ ui.colors.neutral }};">{{ ui.multiline(item.answer.note) }}</div>
