@@ -13,9 +13,9 @@ import FieldSuffix from './FieldSuffix';
 const NumberInput = ({ question, answer, errorCode, onChange }) => {
   const inputText = getInputText(answer);
   const allowedRange = formatAllowedRange(question);
-  const rangeError = isFailed(question, answer)
-    ? `Outside the allowed range: ${allowedRange}`
-    : null;
+  const rangeLabel = isFailed(question, answer)
+    ? 'Outside the allowed range'
+    : 'Allowed range';
 
   const handleChangeText = text =>
     onChange(applyInputText(question, answer, text));
@@ -30,8 +30,8 @@ const NumberInput = ({ question, answer, errorCode, onChange }) => {
       placeholder={answer.na ? 'Not applicable' : 'Number'}
       value={inputText}
       onChangeText={handleChangeText}
-      hint={allowedRange && `Allowed range: ${allowedRange}`}
-      error={errorCode ? describeNumberError(errorCode, inputText) : rangeError}
+      hint={allowedRange && `${rangeLabel}: ${allowedRange}`}
+      error={errorCode && describeNumberError(errorCode, inputText)}
       trailing={
         <FieldSuffix text={question.unit}>
           <Touchable

@@ -1,6 +1,4 @@
-import OptionButtons from '../../../Components/OptionButtons';
-import { selectOption } from '../../../Domain/answerInput';
-import { isFailed } from '../../../Domain/answerRules';
+import AnswerOptions from './AnswerOptions';
 import ScoreStepper from './ScoreStepper';
 
 const MAX_SCORE_WITH_ALL_BUTTONS = 10;
@@ -24,16 +22,12 @@ const buildScoreRows = maxScore => {
 const ScoreInput = ({ question, answer, errorCode, onChange }) => (
   <>
     {buildScoreRows(question.maxScore).map(scores => (
-      <OptionButtons
+      <AnswerOptions
         key={scores[0]}
-        aria-label={question.text}
-        options={scores.map(value => ({
-          value,
-          label: String(value),
-          tone: isFailed(question, { value }) ? 'error' : 'primary',
-        }))}
-        value={answer.value}
-        onChange={value => onChange(selectOption(question, answer, value))}
+        question={question}
+        answer={answer}
+        values={scores}
+        onChange={onChange}
       />
     ))}
     {question.maxScore > MAX_SCORE_WITH_ALL_BUTTONS && (

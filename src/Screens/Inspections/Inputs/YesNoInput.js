@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import OptionButtons from '../../../Components/OptionButtons';
 import { selectOption, toggleNotApplicable } from '../../../Domain/answerInput';
 
@@ -9,19 +10,24 @@ const OPTIONS = [
   { value: NOT_APPLICABLE, label: 'N/A', tone: 'neutral' },
 ];
 
-const YesNoInput = ({ question, answer, onChange }) => (
-  <OptionButtons
-    aria-label={question.text}
-    options={OPTIONS}
-    value={answer.na ? NOT_APPLICABLE : answer.value}
-    onChange={value =>
-      onChange(
-        value === NOT_APPLICABLE
-          ? toggleNotApplicable(question, answer)
-          : selectOption(question, answer, value),
-      )
-    }
-  />
-);
+const YesNoInput = ({ question, answer, onChange }) => {
+  const handleChange = value => {
+    Keyboard.dismiss();
+    onChange(
+      value === NOT_APPLICABLE
+        ? toggleNotApplicable(question, answer)
+        : selectOption(question, answer, value),
+    );
+  };
+
+  return (
+    <OptionButtons
+      aria-label={question.text}
+      options={OPTIONS}
+      value={answer.na ? NOT_APPLICABLE : answer.value}
+      onChange={handleChange}
+    />
+  );
+};
 
 export default YesNoInput;

@@ -2,7 +2,9 @@ import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Chip from '../../../Components/Chip';
 import FieldError from '../../../Components/FieldError';
+import Tag from '../../../Components/Tag';
 import { toggleNotApplicable } from '../../../Domain/answerInput';
+import { isFailed } from '../../../Domain/answerRules';
 import {
   findInputError,
   isBlockingCompletion,
@@ -88,6 +90,9 @@ const QuestionCard = ({
           errorCode={isStillTyping ? null : inputError}
           onChange={handleChange}
         />
+      )}
+      {question.type !== 'yesNo' && isFailed(question, answer) && (
+        <Tag plain tone="error" icon="close-circle" label="Counts as failed" />
       )}
       {isMarked && !inputError && isRequiredAnswerMissing(question, answer) && (
         <FieldError

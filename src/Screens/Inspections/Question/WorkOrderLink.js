@@ -5,14 +5,16 @@ import Icon from '../../../Components/Icon';
 import Text from '../../../Components/Text';
 import Touchable from '../../../Components/Touchable';
 import { radius, size, spacing } from '../../../Theme/tokens';
+import { STATUS_APPEARANCE } from '../../WorkOrders/workOrderLabels';
 
 const WorkOrderLink = ({ workOrder, label, icon, color }) => {
   const styles = useStyles();
   const navigation = useNavigation();
+  const details = `${STATUS_APPEARANCE[workOrder.status].label} · ${workOrder.assigneeName ?? 'Unassigned'}`;
 
   return (
     <Touchable
-      aria-label={`${label}, ${workOrder.title}`}
+      aria-label={`${label}, ${details}`}
       onPress={() =>
         navigation.navigate('WorkOrderDetail', { workOrderId: workOrder.id })
       }
@@ -24,7 +26,7 @@ const WorkOrderLink = ({ workOrder, label, icon, color }) => {
           {label}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {workOrder.title}
+          {details}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

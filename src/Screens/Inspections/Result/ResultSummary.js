@@ -5,6 +5,7 @@ import SyncStateTag from '../../../Components/SyncStateTag';
 import Text from '../../../Components/Text';
 import { listQuestions } from '../../../Domain/answerRules';
 import { spacing } from '../../../Theme/tokens';
+import { formatDateTime } from '../../../Utils/formatDate';
 import { SYNC_STATE_BY_STATUS } from '../inspectionLabels';
 import OutcomeTags from './OutcomeTags';
 import ScoreChange from './ScoreChange';
@@ -15,9 +16,10 @@ const ResultSummary = ({ inspection }) => (
     <Text role="heading" variant="title" align="center">
       Inspection complete
     </Text>
-    {inspection.scorePercent === null && (
-      <Text color="textSecondary">Not scored</Text>
-    )}
+    <Text variant="caption" color="textSecondary" style={styles.time}>
+      {formatDateTime(inspection.completedAt)}
+      {inspection.scorePercent === null && ' · Not scored'}
+    </Text>
     <ScoreChange inspection={inspection} />
     <OutcomeTags
       questions={listQuestions(inspection.sections)}
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
     paddingVertical: 20,
     paddingHorizontal: spacing.sm,
   },
+  time: { marginTop: -spacing.sm },
   tags: { justifyContent: 'center' },
 });
 
