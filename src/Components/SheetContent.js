@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import { spacing } from '../Theme/tokens';
 import IconButton from './IconButton';
@@ -13,6 +14,16 @@ const SheetContent = ({
   onClose,
   children,
 }) => {
+  const scrollRef = useRef(null);
+
+  // The keyboard can leave less room than the content needs. A sheet's field and buttons come last.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   const heading = title ? (
     <Text role="heading" variant="title" style={styles.shrink}>
       {title}
@@ -39,6 +50,7 @@ const SheetContent = ({
   return (
     <View role="dialog" aria-label={title} style={styles.shrink}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

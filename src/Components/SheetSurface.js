@@ -1,8 +1,7 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { radius, spacing } from '../Theme/tokens';
 
 const FULL_HEIGHT_RATIO = 0.86;
@@ -18,8 +17,14 @@ const SheetSurface = ({
 }) => {
   const styles = useStyles();
   const { theme } = useTheme();
-  const frame = useSafeAreaFrame();
   const sheetRef = useRef(null);
+  // The library positions the sheet only when the sheet's own layout changes. A size that comes from
+  // state changes after the library has measured a rotated or resized window.
+  const [hostLayout, setHostLayout] = useState(null);
+  const sheetSize = hostLayout && {
+    width: hostLayout.width,
+    height: fullHeight ? hostLayout.height * FULL_HEIGHT_RATIO : undefined,
+  };
 
   useEffect(() => {
     if (visible) {
@@ -33,6 +38,7 @@ const SheetSurface = ({
     <View
       aria-hidden={!visible}
       onAccessibilityEscape={onDismiss}
+      onLayout={event => setHostLayout(event.nativeEvent.layout)}
       style={StyleSheet.absoluteFill}
     >
       <ActionSheet
@@ -46,10 +52,7 @@ const SheetSurface = ({
         overlayColor={theme.colors.scrim}
         defaultOverlayOpacity={0.55}
         backdropProps={BACKDROP_PROPS}
-        containerStyle={[
-          styles.sheet,
-          fullHeight && { height: frame.height * FULL_HEIGHT_RATIO },
-        ]}
+        containerStyle={[styles.sheet, sheetSize]}
         indicatorStyle={styles.handle}
         onBeforeClose={() => visible && onDismiss()}
         onClose={onClosed}
@@ -64,7 +67,6 @@ const SheetSurface = ({
 
 const useStyles = makeStyles(({ colors }) => ({
   sheet: {
-    maxWidth: 600,
     backgroundColor: colors.surface,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,3 +1,4 @@
+import { useTheme } from '@rneui/themed';
 import { StyleSheet } from 'react-native';
 import { raisedShadow, spacing } from '../Theme/tokens';
 import Card from './Card';
@@ -10,14 +11,22 @@ const ICONS_BY_TYPE = {
   error: { name: 'alert-circle', color: 'error' },
 };
 
-const ToastCard = ({ type, message, isVisible }) => (
-  <Card aria-hidden={!isVisible} style={styles.toast}>
-    <Icon {...ICONS_BY_TYPE[type]} size={24} />
-    <Text variant="fieldLabel" style={styles.message}>
-      {message}
-    </Text>
-  </Card>
-);
+const ToastCard = ({ type, message, isVisible }) => {
+  const { theme } = useTheme();
+  const icon = ICONS_BY_TYPE[type];
+
+  return (
+    <Card
+      aria-hidden={!isVisible}
+      style={[styles.toast, { borderColor: theme.colors[icon.color] }]}
+    >
+      <Icon {...icon} size={24} />
+      <Text variant="fieldLabel" style={styles.message}>
+        {message}
+      </Text>
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
   // The toast covers the header, so touches pass through it to the header's buttons.

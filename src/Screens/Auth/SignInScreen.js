@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Footnote from '../../Components/Footnote';
 import FormScrollView from '../../Components/FormScrollView';
 import Logo from '../../Components/Logo';
 import Text from '../../Components/Text';
@@ -33,11 +34,11 @@ const SignInScreen = () => {
         </View>
         <View style={styles.content}>
           <SignInForm />
-          <Text variant="caption" color="textSecondary" align="center">
+          <Footnote>
             {
               'Your administrator can give you the host name.\nThe first sign-in needs a connection.'
             }
-          </Text>
+          </Footnote>
         </View>
       </FormScrollView>
     </View>
@@ -63,7 +64,7 @@ const useStyles = makeStyles(({ colors }) => ({
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
-    gap: 20,
+    gap: spacing.sm,
     marginTop: -FORM_OVERLAP,
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.lg,

@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
+import Footnote from '../../Components/Footnote';
 import ListRow from '../../Components/ListRow';
 import RowGroup from '../../Components/RowGroup';
 import Screen from '../../Components/Screen';
 import Section from '../../Components/Section';
-import Text from '../../Components/Text';
 import { usePlatform } from '../../Context/PlatformContext';
 import useSheet from '../../Hooks/useSheet';
 import SignOutSheet from '../Auth/SignOutSheet';
@@ -43,14 +42,7 @@ const MoreScreen = () => {
         showChevron={false}
         onPress={signOutSheet.open}
       />
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        style={styles.version}
-      >
-        {`Walkdown ${deviceInfo.getAppVersion()}`}
-      </Text>
+      <Footnote>{`Walkdown ${deviceInfo.getAppVersion()}`}</Footnote>
       <SignOutSheet
         visible={signOutSheet.visible}
         onClose={signOutSheet.close}
@@ -58,9 +50,5 @@ const MoreScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  version: { marginTop: 2 },
-});
 
 export default MoreScreen;

@@ -10,6 +10,8 @@ import { useGetCurrentResourceQuery } from '../../Store/profileEndpoints';
 import { selectProfile } from '../../Store/sessionSlice';
 import { spacing } from '../../Theme/tokens';
 
+const LONG_NAME_LENGTH = 20;
+
 const ProfileCard = () => {
   const { displayName, username, hostName, tenant } =
     useSelector(selectProfile);
@@ -20,7 +22,10 @@ const ProfileCard = () => {
       <View style={styles.identity}>
         <Avatar name={displayName} size={56} />
         <View style={styles.names}>
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={displayName.length > LONG_NAME_LENGTH ? 'header' : 'title'}
+          >
             {displayName}
           </Text>
           <Text color="textSecondary">

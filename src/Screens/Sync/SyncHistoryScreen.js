@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import Footnote from '../../Components/Footnote';
 import List from '../../Components/List';
 import Screen from '../../Components/Screen';
-import Text from '../../Components/Text';
 import { useListSyncLogsQuery } from '../../Store/syncEndpoints';
 import { spacing } from '../../Theme/tokens';
 import SyncLogRow from './SyncLogRow';
@@ -32,14 +32,9 @@ const SyncHistoryScreen = () => {
         )}
         contentContainerStyle={styles.list}
         ListFooterComponent={
-          <Text
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            style={styles.footnote}
-          >
+          <Footnote>
             Automatic syncs that change nothing are not listed.
-          </Text>
+          </Footnote>
         }
       />
     </Screen>
@@ -48,7 +43,6 @@ const SyncHistoryScreen = () => {
 
 const styles = StyleSheet.create({
   list: { paddingTop: spacing.md },
-  footnote: { marginTop: spacing.md },
 });
 
 export default SyncHistoryScreen;

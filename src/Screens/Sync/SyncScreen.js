@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import Footnote from '../../Components/Footnote';
 import List from '../../Components/List';
 import ListRow from '../../Components/ListRow';
 import Screen from '../../Components/Screen';
@@ -62,11 +63,16 @@ const SyncScreen = ({ navigation }) => {
           />
         }
         ListFooterComponent={
-          <ListRow
-            title="Sync history"
-            icon="time-outline"
-            onPress={() => navigation.navigate('SyncHistory')}
-          />
+          <>
+            <ListRow
+              title="Sync history"
+              icon="time-outline"
+              onPress={() => navigation.navigate('SyncHistory')}
+            />
+            <Footnote>
+              Walkdown syncs by itself over Wi-Fi or cellular.
+            </Footnote>
+          </>
         }
       />
     </Screen>
