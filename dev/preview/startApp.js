@@ -17,9 +17,11 @@ const FONTS = {
   Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
 };
 
-// A phone draws neither scrollbar tracks nor a focus outline around inputs.
-const PHONE_STYLES =
-  '* { scrollbar-width: none } input, textarea { outline: none }';
+// A phone draws no scrollbar tracks or focus outlines, and its multiline inputs grow with their text.
+const PHONE_STYLES = `
+  * { scrollbar-width: none }
+  input, textarea { outline: none }
+  textarea { field-sizing: content }`;
 
 export const startApp = async () => {
   const styleSheet = new CSSStyleSheet();
