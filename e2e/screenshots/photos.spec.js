@@ -18,6 +18,7 @@ test('photo source sheet', async ({ openPhone }) => {
     await getButton(phone, 'Cancel').click();
     await updateDeviceSettings(phone, deviceSettings);
     await getButton(phone, 'Add photo').click();
+    await getButton(phone, 'Choose from gallery').click({ trial: true });
   };
   await openWorkOrder(phone, LEAK_TITLE);
   await getButton(phone, 'Add photo').click();

@@ -1,3 +1,8 @@
+import {
+  answerQuestion,
+  getQuestionCard,
+  startInspection,
+} from '../steps/inspections';
 import { addPhoto } from '../steps/photos';
 import { getButton, openTab } from '../steps/shell';
 import { getTextField, openWorkOrder } from '../steps/workOrders';
@@ -48,6 +53,31 @@ test('new work order with its sheets', async ({ openPhone }) => {
 
   await getButton(phone, /^Due date,/).click();
   await captureScreen(phone, 'work-order-edit-calendar');
+});
+
+test('new work order from a failed answer', async ({ openPhone }) => {
+  const templateName = 'Monthly fire safety check';
+  const question = { text: 'Are all exit signs lit?', type: 'yesNo' };
+  const { site, phone } = await openTechnicianPhone(openPhone, {
+    templates: [
+      {
+        name: templateName,
+        sections: [{ title: 'Exits', questions: [question] }],
+      },
+    ],
+  });
+  await startInspection(phone, {
+    templateName,
+    accountName: site.accounts[0].name,
+  });
+  await answerQuestion(phone, question.text, 'No');
+  await addPhoto(phone, getQuestionCard(phone, question.text));
+  await getButton(phone, 'Create work order').click();
+  await captureScreen(phone, 'work-order-edit-from-answer');
+
+  await getButton(phone, 'Save').click();
+  await phone.getByText('From inspection').waitFor();
+  await captureScreen(phone, 'work-order-detail-from-answer');
 });
 
 test('close work order', async ({ openPhone }) => {

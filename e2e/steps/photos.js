@@ -13,9 +13,10 @@ export const takePhoto = async (page, file = SAMPLE_PHOTO_PATH) => {
 
 /** Takes one photo for the owner whose "Add photo" button is in `container`. */
 export const addPhoto = async (page, container = page) => {
-  await getButton(container, 'Add photo').click();
+  const addButton = getButton(container, 'Add photo');
+  await addButton.waitFor();
+  const initialCount = await getThumbnails(container).count();
+  await addButton.click();
   await takePhoto(page);
-  await page
-    .getByRole('dialog', { name: 'Add photo' })
-    .waitFor({ state: 'hidden' });
+  await getThumbnails(container).nth(initialCount).waitFor();
 };

@@ -35,9 +35,9 @@ const requestCameraAccess = async ({ database, platform }) => {
 };
 
 const openCameraSettings = async ({ database, platform }) => {
+  await platform.permissions.openSettings();
   // Android's "Ask every time" is reported as 'denied', so the app must be able to ask again.
   await setSetting(database, LAST_REFUSAL_KEY, 'denied');
-  await platform.permissions.openSettings();
 };
 
 const cameraApi = localApi.injectEndpoints({

@@ -57,8 +57,10 @@ export const {
 } = photoApi;
 
 // Not an endpoint: RTK Query delays every invalidation while a query is pending, so a slow download
-// would keep local saves off the screen. Sync invalidates 'Photo' once the file is stored.
+// would keep local saves off the screen.
 export const downloadPhoto =
   photoId =>
-  (_dispatch, _getState, { sync }) =>
-    sync.downloadPhoto(photoId);
+  async (dispatch, _getState, { sync }) => {
+    await sync.downloadPhoto(photoId);
+    dispatch(localApi.util.invalidateTags(['Photo']));
+  };

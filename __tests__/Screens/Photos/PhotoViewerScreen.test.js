@@ -58,7 +58,7 @@ test('an uploaded photo cannot be removed', async () => {
 
   await openViewer(/^Photo 1 of 1/);
 
-  await screen.findByText('Synced');
+  await screen.findByText('Saved on the site');
   expect(queryRemoveButton()).not.toBeOnTheScreen();
 });
 

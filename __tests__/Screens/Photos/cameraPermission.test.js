@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { returnToForeground } from '../../support/appState';
 import {
   addPhoto,
   queryThumbnails,
@@ -11,7 +11,6 @@ import { showWorkOrderOffline } from '../../support/workOrderSteps';
 let permissions;
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   const { platform } = await showWorkOrderOffline();
   permissions = platform.permissions;
 });
@@ -23,13 +22,6 @@ const openSourceSheet = async (cameraStatus, options) => {
   await pressButton('Add photo');
   await screen.findByRole('button', { name: 'Choose from gallery' });
 };
-
-const returnToForeground = () =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
 
 test('takes the photo when the first prompt is accepted', async () => {
   permissions.setCameraStatus('denied', { afterRequest: 'granted' });

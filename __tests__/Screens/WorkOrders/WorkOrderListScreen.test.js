@@ -1,5 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import moment from 'moment';
 import { getCalendarDate } from '../../../src/Utils/formatDate';
+import { returnToForeground } from '../../support/appState';
 import { fillField, openTab, pressButton } from '../../support/shellSteps';
 import {
   closeWorkOrder,
@@ -90,6 +92,19 @@ test('shows the priority, status, account, due date and assignee on a card', asy
     expect(card.getByText(text)).toBeOnTheScreen();
   }
   expect(card.getByLabelText('Assigned to Plumbing (group)')).toBeOnTheScreen();
+});
+
+test('updates the due labels when the app returns on the next day', async () => {
+  await signInWithWorkOrders([{ dueDate: getCalendarDate() }]);
+  await openWorkOrderList();
+  await screen.findByText('Due today');
+  const tomorrow = moment().add(1, 'day').valueOf();
+  jest.spyOn(moment, 'now').mockReturnValue(tomorrow);
+
+  await returnToForeground();
+
+  expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
+  moment.now.mockRestore();
 });
 
 test('narrows the list to the search text', async () => {

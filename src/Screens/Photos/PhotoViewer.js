@@ -8,10 +8,10 @@ import PhotoPager from './PhotoPager';
 import RemovePhotoButton from './RemovePhotoButton';
 import ViewerFrame from './ViewerFrame';
 
-const SYNC_STATE_BY_UPLOAD_STATE = {
-  pending: 'pending',
-  failed: 'failed',
-  uploaded: 'synced',
+const SYNC_TAG_BY_UPLOAD_STATE = {
+  pending: { state: 'pending' },
+  failed: { state: 'failed' },
+  uploaded: { state: 'synced', label: 'Saved on the site' },
 };
 
 const PhotoViewer = ({
@@ -50,7 +50,7 @@ const PhotoViewer = ({
           {isUploadStateVisible && (
             <SyncStateTag
               plain
-              state={SYNC_STATE_BY_UPLOAD_STATE[photo.uploadState]}
+              {...SYNC_TAG_BY_UPLOAD_STATE[photo.uploadState]}
             />
           )}
           <IconButton

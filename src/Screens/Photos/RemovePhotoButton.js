@@ -35,7 +35,7 @@ const RemovePhotoButton = ({ photoId, onRemoved }) => {
         destructive
         icon="trash-outline"
         title="Remove this photo?"
-        message="It hasn't been uploaded, so it can't be brought back."
+        message="It won't be uploaded. This can't be undone."
         confirmTitle="Remove"
         visible={sheet.visible}
         onConfirm={handleConfirm}

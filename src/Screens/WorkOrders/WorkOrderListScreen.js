@@ -5,6 +5,7 @@ import List from '../../Components/List';
 import Screen from '../../Components/Screen';
 import SearchPill from '../../Components/SearchPill';
 import usePagedList from '../../Hooks/usePagedList';
+import useToday from '../../Hooks/useToday';
 import {
   useCountWorkOrdersQuery,
   useListWorkOrdersInfiniteQuery,
@@ -15,6 +16,7 @@ import WorkOrderCard from './List/WorkOrderCard';
 const getWorkOrderKey = workOrder => workOrder.id;
 
 const WorkOrderListScreen = ({ navigation }) => {
+  const today = useToday();
   const listRef = useRef(null);
   const [filter, setFilter] = useState('assignedToMe');
   const [searchText, setSearchText] = useState('');
@@ -62,6 +64,7 @@ const WorkOrderListScreen = ({ navigation }) => {
       <List
         {...listProps}
         ref={listRef}
+        extraData={today}
         keyExtractor={getWorkOrderKey}
         renderItem={renderWorkOrder}
         empty={describeEmptyList({

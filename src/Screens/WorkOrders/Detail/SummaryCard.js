@@ -7,12 +7,9 @@ import Tag from '../../../Components/Tag';
 import Text from '../../../Components/Text';
 import { getAssignee } from '../../../Domain/workOrderForm';
 import { isUnfinished } from '../../../Domain/workOrderRules';
+import useToday from '../../../Hooks/useToday';
 import { spacing } from '../../../Theme/tokens';
-import {
-  formatDate,
-  formatDateTime,
-  getDaysUntil,
-} from '../../../Utils/formatDate';
+import { formatDate, formatDayInSentence } from '../../../Utils/formatDate';
 import UnsyncedTag from '../UnsyncedTag';
 import {
   formatAssignee,
@@ -21,20 +18,20 @@ import {
 } from '../workOrderLabels';
 import SourceInspectionField from './SourceInspectionField';
 
-const describeDueField = ({ dueDate, status }) => {
+const describeDueField = ({ dueDate, status }, today) => {
   if (!dueDate) {
     return { value: 'No due date', color: 'textSecondary' };
   }
-  const daysUntilDue = getDaysUntil(dueDate);
-  if (!isUnfinished(status) || daysUntilDue > 0) {
+  if (!isUnfinished(status) || dueDate > today) {
     return { value: formatDate(dueDate) };
   }
-  return daysUntilDue === 0
+  return dueDate === today
     ? { value: `${formatDate(dueDate)} · today`, color: 'warning' }
     : { value: `${formatDate(dueDate)} · overdue`, color: 'error' };
 };
 
 const SummaryCard = ({ workOrder }) => {
+  const today = useToday();
   const assignee = getAssignee(workOrder);
 
   return (
@@ -43,6 +40,11 @@ const SummaryCard = ({ workOrder }) => {
         <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
         <Tag {...STATUS_APPEARANCE[workOrder.status]} />
         <UnsyncedTag record={workOrder} />
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={styles.createdDate}
+        >{`Created ${formatDayInSentence(workOrder.createdAt)}`}</Text>
       </View>
       <Text role="heading" variant="title" selectable>
         {workOrder.title}
@@ -55,7 +57,7 @@ const SummaryCard = ({ workOrder }) => {
       <Divider />
       <DetailGrid>
         <DetailField label="Account" value={workOrder.accountName} />
-        <DetailField label="Due date" {...describeDueField(workOrder)} />
+        <DetailField label="Due date" {...describeDueField(workOrder, today)} />
         <DetailField
           label="Assigned to"
           value={assignee ? formatAssignee(assignee) : 'Unassigned'}
@@ -64,10 +66,6 @@ const SummaryCard = ({ workOrder }) => {
         {workOrder.sourceInspectionId && (
           <SourceInspectionField workOrder={workOrder} />
         )}
-        <DetailField
-          label="Created"
-          value={formatDateTime(workOrder.createdAt)}
-        />
         {workOrder.accountAddress ? (
           <DetailField label="Address" value={workOrder.accountAddress} />
         ) : null}
@@ -84,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  createdDate: { marginLeft: 'auto' },
 });
 
 export default SummaryCard;
