@@ -1,6 +1,10 @@
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { openDatabase } from '../../src/Database/openDatabase';
+import { getInspection } from '../../src/Repositories/inspectionListRepository';
+import { createDraft } from '../../src/Repositories/inspectionRepository';
 import { setProfile } from '../../src/Repositories/settingsRepository';
+import { storeTemplates } from '../../src/Repositories/templateRepository';
+import { storeWorkOrders } from '../../src/Repositories/workOrderDownloadRepository';
 import { createId } from '../../src/Utils/createId';
 
 const SITE_TIME = '2027-01-05T09:00:00+00:00';
@@ -129,3 +133,23 @@ export const buildSiteWorkOrder = overrides => ({
   photos: [],
   ...overrides,
 });
+
+export const storeSiteWorkOrder = async (database, overrides) => {
+  const siteOrder = buildSiteWorkOrder(overrides);
+  await storeWorkOrders(database, [siteOrder]);
+  return siteOrder;
+};
+
+/** A draft with one optional question, so that it can be completed as it is. */
+export const createTestDraft = async database => {
+  const question = buildQuestion({ required: false });
+  const template = buildTemplate({ questions: [question] });
+  await storeTemplates(database, [template]);
+  const inspectionId = await createDraft(database, {
+    templateId: template.id,
+    accountId: createId(),
+    inspectorId: TEST_PROFILE.userId,
+  });
+  const { answersByQuestionId } = await getInspection(database, inspectionId);
+  return { inspectionId, answerId: answersByQuestionId[question.id].id };
+};

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { startFaultProxy } from '../../dev/testing/faultProxy';
 import {
   addSamplePhoto,
@@ -13,6 +14,8 @@ import {
 import { createWorkOrder } from '../../src/Repositories/workOrderRepository';
 import { createId } from '../../src/Utils/createId';
 
+const POLL_INTERVAL_MS = 20;
+const MAX_POLL_COUNT = 1500;
 const QUESTIONS = ['exits', 'stairs', 'corridors', 'ramps'].map(area => ({
   text: `Are the ${area} clear?`,
   type: 'yesNo',
@@ -38,6 +41,16 @@ export const installFakeTimers = options =>
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
     ...options,
   });
+
+/** Polls with Node's own timer, which `installFakeTimers` leaves running. */
+export const waitUntil = async isSatisfied => {
+  for (let attempt = 0; !(await isSatisfied()); attempt += 1) {
+    if (attempt === MAX_POLL_COUNT) {
+      throw new Error(`Timed out waiting for ${isSatisfied}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+};
 
 /** A site with one template of four questions and one unassigned work order. */
 export const createSyncSite = options =>

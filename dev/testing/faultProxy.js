@@ -85,6 +85,11 @@ const forwardWebSocket = (port, request, socket) => {
   pipeline(socket, siteSocket, socket, () => {});
 };
 
+const trackSocket = (openSockets, socket) => {
+  openSockets.add(socket);
+  socket.on('close', () => openSockets.delete(socket));
+};
+
 const matchesRule = (request, { method = request.method, path = '/' }) =>
   request.method === method && request.path.startsWith(path);
 
@@ -93,6 +98,8 @@ export const startFaultProxy = async site => {
   const { hostname, port: sitePort } = new URL(site.url);
   const requests = [];
   const sockets = new Set();
+  const webSockets = new Set();
+  let areWebSocketsRefused = false;
   let rules = [];
 
   const selectFault = request => {
@@ -124,12 +131,14 @@ export const startFaultProxy = async site => {
   const server = http.createServer((incoming, outgoing) =>
     handleRequest(incoming, outgoing).catch(error => outgoing.destroy(error)),
   );
-  server.on('upgrade', (request, socket) =>
-    forwardWebSocket(sitePort, request, socket),
-  );
-  server.on('connection', socket => {
-    sockets.add(socket);
-    socket.on('close', () => sockets.delete(socket));
+  server.on('connection', socket => trackSocket(sockets, socket));
+  server.on('upgrade', (request, socket) => {
+    trackSocket(webSockets, socket);
+    if (areWebSocketsRefused) {
+      socket.destroy();
+    } else {
+      forwardWebSocket(sitePort, request, socket);
+    }
   });
   await once(server.listen(0, LOOPBACK_ADDRESS), 'listening');
   const hostName = `${hostname}:${server.address().port}`;
@@ -151,6 +160,11 @@ export const startFaultProxy = async site => {
       requests.filter(request => matchesRule(request, filter)),
     clearRequests: () => {
       requests.length = 0;
+    },
+
+    countWebSockets: () => webSockets.size,
+    refuseWebSockets: () => {
+      areWebSocketsRefused = true;
     },
 
     close: async () => {

@@ -34,7 +34,7 @@ export const openHeadlessPhone = async ({
   login,
   platform = createFakePlatform(),
 }) => {
-  const phone = { platform };
+  const phone = { platform, login };
   const launch = async () => {
     Object.assign(phone, await openServices(platform));
     phone.sync.setForeground(false);
@@ -57,8 +57,12 @@ export const openHeadlessPhone = async ({
     return profile;
   };
 
+  phone.signIn = async (credentials = login) => {
+    await phone.session.signIn(credentials);
+    await startAndWaitForRun(phone.sync);
+  };
+
   await launch();
-  await phone.session.signIn(login);
-  await startAndWaitForRun(phone.sync);
+  await phone.signIn();
   return phone;
 };

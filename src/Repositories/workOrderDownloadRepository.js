@@ -50,18 +50,17 @@ const deleteCleanWorkOrders = async (transaction, condition, parameters) => {
 
 /** Handles the orders that a full download did not return. */
 export const removeStaleWorkOrders = async transaction => {
-  await deleteCleanWorkOrders(transaction, 'isStale');
-
   // The site either lacks such an order or closed it long ago. An empty mutation finds out
   // which, and leads to sending the order in full if the site lacks it.
-  const rowsWithUnsentChildren = await transaction.getAll(
+  const rowsWithNewChildren = await transaction.getAll(
     `SELECT * FROM workOrders
-     WHERE isStale AND ${HAS_PENDING_UPLOADS}
+     WHERE isStale AND (isAwaitingDownload OR ${HAS_PENDING_UPLOADS})
        AND id NOT IN (SELECT workOrderId FROM workOrderOutbox)`,
   );
-  for (const row of rowsWithUnsentChildren) {
+  for (const row of rowsWithNewChildren) {
     await saveOutboxEntry(transaction, buildOutboxEntry(row));
   }
+  await deleteCleanWorkOrders(transaction, 'isStale');
 };
 
 /**

@@ -61,6 +61,15 @@ export const requireWorkOrderRow = async (database, workOrderId) => {
   return row;
 };
 
+/**
+ * The site accepts a comment or photo even for an order that it lacks. This mark stays until the
+ * row is replaced, so that such an order is sent in full and not removed as stale.
+ */
+export const markAwaitingDownload = (database, workOrderId) =>
+  database.run('UPDATE workOrders SET isAwaitingDownload = 1 WHERE id = ?', [
+    workOrderId,
+  ]);
+
 /** Deletes the orders with their comments, photo rows, conflict notices and unsent edits. */
 export const deleteWorkOrderRows = async (transaction, workOrderIds) => {
   for (const [table, column] of Object.entries(WORK_ORDER_ID_COLUMN_BY_TABLE)) {

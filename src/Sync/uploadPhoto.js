@@ -1,6 +1,7 @@
 import { postPhoto } from '../API/photoApi';
 import { getPhoto, requirePhotoFile } from '../Repositories/photoRepository';
 import { markPhotoSent } from '../Repositories/photoSyncRepository';
+import { markAwaitingDownload } from '../Repositories/workOrderRows';
 
 export const uploadPhoto = async (
   { database, fileStorage, client },
@@ -15,5 +16,10 @@ export const uploadPhoto = async (
   await requirePhotoFile(fileStorage, photo.fileName);
   const filePart = await fileStorage.createUploadPart(photo.fileName);
   const { remoteUrl } = await postPhoto(client, photo, filePart);
-  await markPhotoSent(database, photoId, remoteUrl);
+  await database.runTransaction(async transaction => {
+    await markPhotoSent(transaction, photoId, remoteUrl);
+    if (photo.ownerType === 'workOrder') {
+      await markAwaitingDownload(transaction, photo.ownerId);
+    }
+  });
 };

@@ -145,6 +145,7 @@ const WORK_ORDER_TABLES = `
     sortKey TEXT NOT NULL,
     searchText TEXT NOT NULL,
     isStale INTEGER NOT NULL DEFAULT 0,
+    isAwaitingDownload INTEGER NOT NULL DEFAULT 0, -- after a comment or photo was uploaded
     description TEXT NOT NULL,
     resolution TEXT,
     siteComments TEXT NOT NULL -- JSON

@@ -1,0 +1,71 @@
+import {
+  dropRequest,
+  dropResponse,
+  duplicateRequest,
+  expireToken,
+  respondWithHtml,
+  respondWithJson,
+} from '../testing/faultProxy';
+
+const respondWithGatewayTimeout = respondWithHtml(504);
+
+/** Each fault receives the proxy's `forward` and the world. */
+export const NETWORK_FAULTS = {
+  none: forward => forward(),
+  dropResponse,
+  dropRequest,
+  duplicateRequest,
+  expireToken,
+  captivePortal: respondWithHtml(200),
+  serverError: respondWithJson(500, { code: 'server_error' }),
+  proxyRejection: respondWithHtml(413),
+
+  gatewayTimeoutAfterCommit: async forward => {
+    await forward();
+    return respondWithGatewayTimeout();
+  },
+
+  // The phone sees a broken connection, and the request reaches the site several steps later.
+  delayRequest: async (forward, world) => {
+    world.delayedRequests.push(forward);
+    return null;
+  },
+};
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+export const CLOCKS = {
+  correct: () => Date.now(),
+  year1970: () => 0,
+  nextYear: () => Date.now() + YEAR_MS,
+};
+
+/**
+ * Lets the app be terminated before any write to its database, BEGIN and COMMIT included.
+ * Files and requests lie between such writes, so this covers every pair of consecutive steps.
+ */
+export const installTermination = databaseAdapter => {
+  const termination = { remainingWriteCount: Infinity, hasOccurred: false };
+  const { open } = databaseAdapter;
+
+  const countWrites =
+    write =>
+    (...writeArguments) => {
+      if (termination.remainingWriteCount === 0) {
+        termination.hasOccurred = true;
+        databaseAdapter.terminateConnection();
+      }
+      termination.remainingWriteCount -= 1;
+      return write(...writeArguments);
+    };
+
+  databaseAdapter.open = async () => {
+    const connection = await open();
+    return {
+      ...connection,
+      execAsync: countWrites(connection.execAsync),
+      runAsync: countWrites(connection.runAsync),
+    };
+  };
+  return termination;
+};

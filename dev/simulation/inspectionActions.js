@@ -1,0 +1,84 @@
+import { saveAnswer } from '../../src/Repositories/answerRepository';
+import { getInspection } from '../../src/Repositories/inspectionListRepository';
+import * as inspections from '../../src/Repositories/inspectionRepository';
+import { listPhotos } from '../../src/Repositories/photoRepository';
+import { getProfile } from '../../src/Repositories/settingsRepository';
+import { addSamplePhoto } from '../testing/headlessPhone';
+import { saveNewWorkOrder } from './workOrderActions';
+import { selectByIndex } from './world';
+
+/** Returns what the user has entered in the phone's one draft, starting a draft if needed. */
+const openDraft = async ({ site }, phone) => {
+  phone.draft ??= {
+    id: await inspections.createDraft(phone.database, {
+      templateId: site.templates[0].id,
+      accountId: site.accounts[0].id,
+      inspectorId: (await getProfile(phone.database)).userId,
+    }),
+    answersById: {},
+    photoIds: [],
+  };
+  return phone.draft;
+};
+
+const selectAnswer = async (world, phone, targetIndex) => {
+  const { id: inspectionId } = await openDraft(world, phone);
+  const { sections, answersByQuestionId } = await getInspection(
+    phone.database,
+    inspectionId,
+  );
+  const { id: questionId } = selectByIndex(sections[0].questions, targetIndex);
+  return { inspectionId, questionId, id: answersByQuestionId[questionId].id };
+};
+
+export const inspectionActions = {
+  answerQuestion: async (world, phone, { targetIndex }) => {
+    const answer = await selectAnswer(world, phone, targetIndex);
+    const number = world.getNextNumber();
+    const content = { value: number % 2 === 0, note: `Note ${number}` };
+    await saveAnswer(phone.database, { ...answer, ...content });
+    phone.draft.answersById[answer.id] = content;
+  },
+
+  addAnswerPhoto: async (world, phone, { targetIndex }) => {
+    const answer = await selectAnswer(world, phone, targetIndex);
+    const { id } = await addSamplePhoto(phone, {
+      ownerType: 'answer',
+      ownerId: answer.id,
+    });
+    phone.draft.photoIds.push(id);
+  },
+
+  createWorkOrderFromAnswer: async (world, phone, { targetIndex }) => {
+    const listPhotoIds = async (ownerType, ownerId) => {
+      const photos = await listPhotos(phone.database, { ownerType, ownerId });
+      return photos.map(photo => photo.id);
+    };
+    const answer = await selectAnswer(world, phone, targetIndex);
+    const workOrderId = await saveNewWorkOrder(world, phone, {
+      sourceInspectionId: answer.inspectionId,
+      sourceQuestionId: answer.questionId,
+      sourceTemplateId: world.site.templates[0].id,
+      photoIds: await listPhotoIds('answer', answer.id),
+    });
+    for (const id of await listPhotoIds('workOrder', workOrderId)) {
+      phone.recordSave({ kind: 'photo', recordId: workOrderId, id });
+    }
+  },
+
+  completeInspection: async (world, phone) => {
+    const { id, answersById, photoIds } = await openDraft(world, phone);
+    await inspections.completeInspection(phone.database, id);
+    phone.draft = null;
+    phone.recordSave({ kind: 'inspection', recordId: id, id, answersById });
+    for (const photoId of photoIds) {
+      phone.recordSave({ kind: 'photo', recordId: id, id: photoId });
+    }
+  },
+
+  discardDraft: async (world, phone) => {
+    const { id } = await openDraft(world, phone);
+    phone.draft = null;
+    await inspections.discardDraft(phone, id);
+  },
+};
