@@ -70,8 +70,22 @@ const visitDemoPages = async (page, onPage) => {
     'work-orders': '/work-orders',
     'work-orders-no-match': '/work-orders?q=zeppelin',
     'work-order': `/work-orders/${comments[0].workOrderId}`,
+  });
+};
+
+const visitNoticePages = async (page, onPage) => {
+  // Without a gateway, each SMS notice fails.
+  const site = await createTestSite({
+    workOrders: [{}, { title: 'Replace exit sign at gym east door' }],
+  });
+  await site.updateTenant({ smsGatewayDomain: null });
+  for (const workOrder of site.workOrders) {
+    await site.closeWorkOrder(workOrder.id, 'Replaced.');
+  }
+  await signInToConsole(page, site);
+  await visitPaths(page, site, onPage, {
     notices: '/notices',
-    'notices-failed': '/notices?status=failed',
+    'notices-empty-tab': '/notices?status=pending',
     'notices-no-match': '/notices?q=zeppelin',
   });
 };
@@ -84,6 +98,8 @@ const visitWorkOrderForms = async (page, onPage) => {
   await signInToConsole(page, site);
 
   await visitPaths(page, site, onPage, {
+    'work-orders-empty-tab': '/work-orders?view=overdue',
+    'error-admins-only': '/settings',
     'work-order-edit': `/work-orders/${workOrderId}/edit`,
   });
   await site.editWorkOrder(workOrderId, {
@@ -184,6 +200,7 @@ export const VISITORS_BY_PAGE_GROUP = {
   'signed-out pages': visitSignedOutPages,
   'empty pages': visitEmptyPages,
   'pages with demo data': visitDemoPages,
+  'notice pages': visitNoticePages,
   'work order forms': visitWorkOrderForms,
   'pages with the longest text': visitLongestTextPages,
 };

@@ -32,6 +32,13 @@ def test_matches_are_limited_to_the_first_by_name(supervisor_client, monkeypatch
     assert search_names(supervisor_client) == ["Ash", "birch"]
 
 
+def test_exact_code_comes_first(supervisor_client):
+    create_account("Annex", "120")
+    create_account("Zoo", "12")
+
+    assert search_names(supervisor_client, q="12") == ["Zoo", "Annex"]
+
+
 def test_deactivated_account_is_offered_only_to_filters(supervisor_client):
     create_account("Old Annex", active=False)
 

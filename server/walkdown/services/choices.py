@@ -13,10 +13,12 @@ MAX_ACCOUNT_MATCHES = 50
 
 
 def search_accounts(search_text: str, include_inactive: bool) -> Sequence[Account]:
+    """Return the first matches by name. An exact code comes first, so it is never cut off."""
+    is_exact_code = func.lower(Account.code) == func.lower(search_text)
     statement = (
         select(Account)
         .where(build_search_condition(search_text, Account.name, Account.code))
-        .order_by(func.lower(Account.name), Account.code)
+        .order_by(is_exact_code.desc(), func.lower(Account.name), Account.code)
         .limit(MAX_ACCOUNT_MATCHES)
     )
     if not include_inactive:

@@ -48,12 +48,13 @@ class ReportItem:
 
     @property
     def allowed_range_text(self) -> str:
-        limits = (("min", self.question["minValue"]), ("max", self.question["maxValue"]))
-        return ", ".join(
-            f"{name} {format_answer(self.question, limit)}"
-            for name, limit in limits
-            if limit is not None
-        )
+        minimum = format_answer(self.question, self.question["minValue"])
+        maximum = format_answer(self.question, self.question["maxValue"])
+        if minimum and maximum:
+            return f"{minimum} to {maximum}"
+        if minimum:
+            return f"{minimum} or more"
+        return f"up to {maximum}" if maximum else ""
 
     @property
     def missing_photo_count(self) -> int:

@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from uuid import uuid4
 
@@ -73,6 +74,21 @@ def test_note_is_rendered_literally(tenant, note):
     inspection = create_inspection(values=[{"value": True, "note": note}])
 
     assert note in extract_text(render_pdf(tenant, inspection))
+
+
+def test_character_without_a_glyph_is_shown_as_a_box(tenant):
+    inspection = create_inspection(values=[{"value": True, "note": "Fixed 👍"}])
+
+    assert "Fixed □" in extract_text(render_pdf(tenant, inspection))
+
+
+def test_long_text_without_spaces_is_wrapped(tenant):
+    inspection = create_inspection(values=[{"value": True, "note": "厨" * limits.MAX_NOTE_LENGTH}])
+
+    lines = re.findall("厨+", extract_text(render_pdf(tenant, inspection)))
+
+    assert len(lines) > 1
+    assert len("".join(lines)) == limits.MAX_NOTE_LENGTH
 
 
 def test_text_taller_than_a_page_is_split(tenant):

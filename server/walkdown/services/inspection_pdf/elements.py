@@ -1,31 +1,19 @@
 """Paragraphs, tags and rows. All of the PDF's text passes through `build_text`."""
 
-import re
-import unicodedata
 from collections.abc import Sequence
-from xml.sax.saxutils import escape
 
 from reportlab.lib.enums import TA_CENTER
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Paragraph, Table
 
 from walkdown.services.inspection_pdf import theme
+from walkdown.services.inspection_pdf.markup import convert_to_markup
 
 TAG_WIDTH = 112
-# The scripts that Inter lacks.
-FALLBACK_PATTERNS_BY_FONT = {
-    theme.CHINESE_FONT: re.compile("[\u3000-\u303f\u3400-\u9fff\uff00-\uff60]+"),
-    theme.JAPANESE_FONT: re.compile("[\u3040-\u30ff\uff61-\uff9f]+"),
-    theme.KOREAN_FONT: re.compile("[\u3130-\u318f\uac00-\ud7af]+"),
-}
 
 
 def build_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
-    """Build a paragraph in which `text` is literal, never ReportLab markup."""
-    markup = escape(unicodedata.normalize("NFC", text)).replace("\n", "<br/>")
-    for font_name, pattern in FALLBACK_PATTERNS_BY_FONT.items():
-        markup = pattern.sub(rf'<font name="{font_name}">\g<0></font>', markup)
-    return Paragraph(markup, style)
+    return Paragraph(convert_to_markup(text, style.fontName), style)
 
 
 def build_cell_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:

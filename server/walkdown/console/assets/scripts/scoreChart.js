@@ -43,6 +43,7 @@ const buildOptions = scores => ({
   },
   scales: {
     x: {
+      offset: scores.length === 1,
       border: { display: false },
       grid: { display: false },
       ticks: { align: 'inner', maxRotation: 0, maxTicksLimit: 5 },

@@ -126,6 +126,7 @@
 
 .empty-state p {
   max-width: 44ch;
+  text-wrap: balance;
 }
 
 .empty-state .row {

@@ -139,7 +139,6 @@
 .first-steps li {
   position: relative;
   display: flex;
-  align-items: center;
   gap: 12px;
   padding: 12px;
   border: 1px solid var(--color-border);

@@ -120,6 +120,11 @@
   gap: 12px 24px;
 }
 
+/* The filters wrap one by one, together with the buttons beside them. */
+.page-header [role='search'] {
+  display: contents;
+}
+
 .page-title {
   flex: 1 1 200px;
   min-width: 0;

@@ -87,11 +87,21 @@ select.chip {
 }
 
 .table td {
+  max-width: 22vw;
+}
+
+.table td:has(> .row-link) {
+  min-width: 200px;
   max-width: 420px;
 }
 
 .table td > .caption {
   display: block;
+  overflow-wrap: anywhere;
+}
+
+.delivery .field-error {
+  margin-top: 4px;
 }
 
 .table .numeric {

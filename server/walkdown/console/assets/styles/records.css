@@ -26,6 +26,13 @@
   gap: 28px;
 }
 
+.report-aside {
+  position: sticky;
+  top: 16px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
+}
+
 .score-ring {
   display: grid;
   flex: none;
@@ -156,6 +163,11 @@
   outline: 2px solid var(--color-primary);
 }
 
+[aria-busy='true'] .photo-input {
+  opacity: 0.5;
+  cursor: progress;
+}
+
 .resolution {
   color: var(--color-text);
 }
@@ -214,6 +226,8 @@
   }
 
   .report-aside {
+    position: static;
     order: -1;
+    max-height: none;
   }
 }

@@ -4,7 +4,7 @@
   <ol class="first-steps">
     {% for icon_name, label, text, endpoint in [
       ("business", "Add your accounts", "The buildings or clients that you inspect.", "console.setup.accounts.list_accounts"),
-      ("document-text", "Build a template", "Write a checklist, or import the one you use.", "console.setup.templates.list_templates"),
+      ("document-text", "Build a template", "Write a checklist, or import yours.", "console.setup.templates.list_templates"),
       ("people", "Add your team", "They sign in to the app at " ~ request.host ~ ".", "console.setup.people.list_people"),
     ] %}
       <li>

@@ -1,7 +1,6 @@
 {% import "console/macros/records.html" as records %}
 {% import "console/macros/ui.html" as ui %}
 
-{# A link to a list carries the dashboard's filters, with the default period made explicit. #}
 {% set inspections_endpoint = "console.inspections.list_inspections" %}
 
 {% macro empty_panel(icon_name, text) -%}

@@ -38,7 +38,7 @@
           <tr>
             <td>
               <a class="row-link" href="{{ records.inspection_url(inspection.id) }}">{{ inspection.template.name }}</a>
-              <span class="caption">{{ inspection.account.name }}</span>
+              <span class="caption">{{ inspection.account.name|truncate(80) }}</span>
             </td>
             <td>{{ inspection.inspector.display_name }}</td>
             <td class="nowrap">{{ inspection.completed_at|date_time }}</td>

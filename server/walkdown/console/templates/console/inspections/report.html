@@ -5,7 +5,7 @@
 
 {% block back %}{{ ui.back_link(url_for(".list_inspections"), "Inspections") }}{% endblock %}
 {% block title %}{{ inspection.version.name }}{% endblock %}
-{% block subtitle %}{{ inspection.account.name }}{% if inspection.account.address %} · {{ inspection.account.address }}{% endif %}{% endblock %}
+{% block subtitle %}{{ inspection.account.name }}{% if inspection.account.address %} · {{ inspection.account.address|truncate(80) }}{% endif %}{% endblock %}
 
 {% block actions %}
   {{ ui.button("Download PDF", icon_name="download", href=url_for(".download_pdf", inspection_id=inspection.id)) }}

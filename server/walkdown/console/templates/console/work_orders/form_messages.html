@@ -10,7 +10,7 @@
       {% if form.resolution and work_order.status == "completed" %}
         It is already closed, so your resolution is not saved. It is still below, to copy into a comment.
       {% else %}
-        What you typed is kept below, but not saved yet. Check these changes, then save again.
+        Your input is kept, but not saved yet. Check these changes, then save again.
       {% endif %}
     {% endcall %}
     {{ records.history(missed_history) }}

@@ -32,7 +32,7 @@
           <tr>
             <td>
               <a class="row-link" href="{{ records.work_order_url(work_order.id) }}">{{ work_order.title }}</a>
-              <span class="caption">{{ work_order.display_number }} · {{ work_order.account.name }}</span>
+              <span class="caption">{{ work_order.display_number }} · {{ work_order.account.name|truncate(80) }}</span>
             </td>
             <td>{{ records.priority_tag(work_order.priority) }}</td>
             <td>{{ records.status_tag(work_order.status) }}</td>
