@@ -122,6 +122,9 @@ test('inspection that loads, fails to load and is not scored', async ({
     sqlText: 'previousScorePercent',
   });
   await phone.getByRole('button', { name: FIRE_CHECK.accountName }).click();
+  await phone
+    .getByRole('heading', { name: 'Inspection', exact: true })
+    .waitFor();
   await captureScreen(phone, 'inspection-form-loading');
 
   await setQueryFault(phone, {

@@ -58,6 +58,7 @@ test('inspection list and template picker', async ({ openPhone }) => {
   await captureScreen(phone, 'inspection-list-synced');
   await phone.getByLabel('Search inspections').fill('swimming pool');
   await captureScreen(phone, 'inspection-list-no-match');
+  await phone.getByLabel('Search inspections').clear();
 
   await getButton(phone, 'New inspection').click();
   await captureScreen(phone, 'inspection-template-picker');
@@ -89,7 +90,7 @@ test('inspection list with schedules', async ({ openPhone }) => {
   await phone.clock.setSystemTime(`${getCalendarDate(3)}T09:00`);
   await restartApp(phone);
 
-  await startDueInspection(phone, `${boilerLog.name}, Lakeview`);
+  await startDueInspection(phone, `${boilerLog.name}, Cedar Park`);
   await leaveForm(phone);
   await captureScreen(phone, 'inspection-list-scheduled');
   await getButton(phone, 'Show all 5').click();

@@ -5,6 +5,7 @@ import {
   addNote,
   answerQuestion,
   buildNumberedQuestions,
+  completeInspection,
   findQuestionCard,
   getQuestionCard,
   queryQuestionCard,
@@ -15,7 +16,7 @@ import {
   waitUntilSaved,
 } from '../../support/inspectionSteps';
 import { addPhoto } from '../../support/photoSteps';
-import { openTab } from '../../support/shellSteps';
+import { openTab, pressButton } from '../../support/shellSteps';
 
 // Every render of a question's card renders its frame.
 const frameSpy = jest.spyOn(QuestionFrameModule, 'default');
@@ -106,4 +107,13 @@ describe('with recycled cells', () => {
     expect(card.getByLabelText('Answer')).toHaveDisplayValue('Rust');
     expect(card.getByLabelText('Note')).toHaveDisplayValue('Near the valve');
   });
+});
+
+test("a section's score on the result opens the answers at that section", async () => {
+  await showLongDraft('yesNo');
+  await completeInspection();
+
+  await pressButton('South, Not scored');
+
+  expect(await screen.findByText('Item 251')).toBeOnTheScreen();
 });

@@ -17,6 +17,13 @@ import ResumeDraftSheet from './Pickers/ResumeDraftSheet';
 import useInspectionStarter from './Pickers/useInspectionStarter';
 import { getItemKey, getItemType } from './sectionItems';
 
+const FIRST_USE_STATE = {
+  icon: 'clipboard-outline',
+  title: 'No inspections yet',
+  message:
+    "Pick a template and an account to start. You don't need a connection.",
+};
+
 const InspectionListScreen = ({ navigation }) => {
   const [filter, setFilter] = useState('notSynced');
   const [searchText, setSearchText] = useState('');
@@ -33,6 +40,8 @@ const InspectionListScreen = ({ navigation }) => {
   const { data: occurrences = [] } = occurrenceQuery;
   const hasRecords = inspections.length + occurrences.length > 0;
   const groups = groupInspections(inspections, occurrences, searchText);
+  const items = buildListItems(groups, filter);
+  const emptyState = hasRecords ? FILTERS[filter].empty : FIRST_USE_STATE;
 
   const newInspectionAction = {
     title: 'New inspection',
@@ -43,13 +52,6 @@ const InspectionListScreen = ({ navigation }) => {
       setFilter('notSynced');
       setSearchText('');
     },
-  };
-  const firstUseState = {
-    icon: 'clipboard-outline',
-    title: 'No inspections yet',
-    message:
-      "Pick a template and an account to start. You don't need a connection.",
-    action: { ...newInspectionAction, variant: 'primary' },
   };
 
   return (
@@ -76,7 +78,7 @@ const InspectionListScreen = ({ navigation }) => {
       <List
         key={filter}
         hasFloatingButton
-        data={buildListItems(groups, filter)}
+        data={items}
         extraData={now}
         keyExtractor={getItemKey}
         getItemType={getItemType}
@@ -94,11 +96,11 @@ const InspectionListScreen = ({ navigation }) => {
           inspectionQuery.refetch();
           occurrenceQuery.refetch();
         }}
-        empty={hasRecords ? FILTERS[filter].empty : firstUseState}
+        empty={{ ...emptyState, action: newInspectionAction }}
         searchText={hasRecords ? searchText : ''}
         onClearSearch={() => setSearchText('')}
       />
-      {hasRecords && <FloatingButton {...newInspectionAction} />}
+      {items.length > 0 && <FloatingButton {...newInspectionAction} />}
       <ResumeDraftSheet starter={starter} />
       <DiscardDraftSheet
         visible={draftToDiscard !== null}

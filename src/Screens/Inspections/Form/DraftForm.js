@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
 import Screen from '../../../Components/Screen';
 import useSheet from '../../../Hooks/useSheet';
+import { selectSaveState } from '../../../Store/answerEditsSlice';
 import QuestionCard from '../Question/QuestionCard';
 import DraftFooter from './DraftFooter';
 import DraftMenu from './DraftMenu';
@@ -15,10 +16,12 @@ const DraftForm = ({ inspection }) => {
   const listRef = useRef(null);
   const menu = useSheet();
   const [wasCompletionBlocked, setWasCompletionBlocked] = useState(false);
+  const hasFailedSave = useSelector(
+    state => selectSaveState(state, inspection.id) === 'failed',
+  );
   useOpenDraftMarker(inspection.id);
 
   const showQuestion = question => {
-    Keyboard.dismiss();
     listRef.current.scrollToQuestion(question.id);
   };
 
@@ -47,6 +50,8 @@ const DraftForm = ({ inspection }) => {
         icon: 'ellipsis-horizontal',
         onPress: menu.open,
       }}
+      // The offline banner says that the user's work is saved.
+      showBanner={!hasFailedSave}
       headerContent={<HeaderProgress inspection={inspection} />}
       footer={<DraftFooter inspection={inspection} onBlocked={handleBlocked} />}
     >
@@ -61,7 +66,7 @@ const DraftForm = ({ inspection }) => {
         inspection={inspection}
         onShowQuestion={showQuestion}
       />
-      <UnsavedAnswersGuard inspectionId={inspection.id} />
+      <UnsavedAnswersGuard hasFailedSave={hasFailedSave} />
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import FormScrollView from '../../../Components/FormScrollView';
 import List from '../../../Components/List';
 import SectionLabel from '../../../Components/SectionLabel';
@@ -36,26 +36,21 @@ const QuestionList = ({
   const { sections } = inspection;
   const listRef = useRef(null);
   const isJumpingRef = useRef(false);
-  const isMotionReduced = useReducedMotion();
   const items = useMemo(() => buildQuestionItems(sections), [sections]);
   const [activeSectionId, setActiveSectionId] = useState(sections[0].id);
   const hasChips = sections.length > 1;
 
-  const scrollToItem = async (key, { animated }) => {
+  const scrollToItem = async key => {
     const index = items.findIndex(item => item.key === key);
     setActiveSectionId(items[index].sectionId);
     isJumpingRef.current = true;
-    await listRef.current.scrollToIndex({ index, animated });
+    // The scroll view adjusts its offset while the keyboard closes, which would undo the jump.
+    await KeyboardController.dismiss();
+    await listRef.current?.scrollToIndex({ index, animated: false });
     isJumpingRef.current = false;
   };
 
-  const jumpToSection = sectionId =>
-    scrollToItem(sectionId, { animated: false });
-
-  useImperativeHandle(ref, () => ({
-    scrollToQuestion: questionId =>
-      scrollToItem(questionId, { animated: !isMotionReduced }),
-  }));
+  useImperativeHandle(ref, () => ({ scrollToQuestion: scrollToItem }));
 
   const handleViewableItemsChanged = ({ viewableItems: [topmost] }) => {
     // A short last section cannot reach the top, so a jump keeps the chip that was pressed.
@@ -71,7 +66,7 @@ const QuestionList = ({
           inspection={inspection}
           showProgress={showProgress}
           value={activeSectionId}
-          onChange={jumpToSection}
+          onChange={scrollToItem}
         />
       )}
       <List
@@ -88,8 +83,9 @@ const QuestionList = ({
           )
         }
         renderScrollComponent={FormScrollView}
+        disableScrollOnKeyboardHide
         ListHeaderComponent={header}
-        onLoad={initialSectionId && (() => jumpToSection(initialSectionId))}
+        onLoad={initialSectionId && (() => scrollToItem(initialSectionId))}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         contentContainerStyle={!hasChips && styles.belowHeader}

@@ -1,12 +1,7 @@
-import { useSelector } from 'react-redux';
 import ConfirmSheet from '../../../Components/ConfirmSheet';
 import useUnsavedChangesGuard from '../../../Hooks/useUnsavedChangesGuard';
-import { selectSaveState } from '../../../Store/answerEditsSlice';
 
-const UnsavedAnswersGuard = ({ inspectionId }) => {
-  const hasFailedSave = useSelector(
-    state => selectSaveState(state, inspectionId) === 'failed',
-  );
+const UnsavedAnswersGuard = ({ hasFailedSave }) => {
   const guard = useUnsavedChangesGuard(hasFailedSave);
 
   return (

@@ -10,7 +10,12 @@ const FieldSuffix = ({ text, children }) => {
   return (
     <>
       {text ? (
-        <Text color="textSecondary" numberOfLines={2} style={styles.text}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.text}
+        >
           {text}
         </Text>
       ) : null}
@@ -20,7 +25,7 @@ const FieldSuffix = ({ text, children }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  text: { maxWidth: '40%', marginRight: spacing.md },
+  text: { maxWidth: '30%', marginRight: spacing.md },
   buttons: {
     flexDirection: 'row',
     borderLeftWidth: 1,

@@ -7,7 +7,7 @@ const NOT_APPLICABLE = 'notApplicable';
 const OPTIONS = [
   { value: true, label: 'Yes', tone: 'success', icon: 'checkmark' },
   { value: false, label: 'No', tone: 'error', icon: 'close' },
-  { value: NOT_APPLICABLE, label: 'N/A', tone: 'neutral' },
+  { value: NOT_APPLICABLE, label: 'N/A', tone: 'primary' },
 ];
 
 const YesNoInput = ({ question, answer, onChange }) => {

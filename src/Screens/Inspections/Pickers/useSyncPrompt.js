@@ -17,7 +17,6 @@ const useSyncPrompt = (pluralNoun, icon) => {
     action: {
       title: 'Sync now',
       icon: 'sync-outline',
-      variant: 'primary',
       disabled: !isConnected,
       loading: isSyncing,
       onPress: syncNow,
