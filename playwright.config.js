@@ -12,7 +12,7 @@ module.exports = defineConfig({
     locale: 'en-US',
     screenshot: 'only-on-failure',
     viewport: { width: 1360, height: 860 },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },

@@ -8,7 +8,7 @@ const requirePython = () => {
   const pythonPath = path.join(ROOT_DIRECTORY, 'server/.venv/bin/python');
   if (!existsSync(pythonPath)) {
     console.error(
-      "The server's packages are not installed. Run: poetry -C server install",
+      "The server's packages are not installed. Run: (cd server && poetry install)",
     );
     process.exit(1);
   }
