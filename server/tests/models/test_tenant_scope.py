@@ -16,7 +16,7 @@ GROUP_QUERIES = {
     "subquery": lambda: select(select(Group.name).subquery()),
     "common table expression": lambda: select(select(Group.name).cte()),
     "union": lambda: union_all(select(Group.name), select(Group.name)),
-    "join": lambda: select(Tenant.name).join_from(Tenant, Group, Group.active),
+    "join": lambda: select(Tenant.name).join_from(Tenant, Group, Group.tenant_id == Tenant.id),
     "exists": lambda: select(Tenant.name).where(exists().where(Group.name == "Foreign")),
     "count": lambda: select(func.count()).where(Group.name == "Foreign").having(func.count() > 0),
 }

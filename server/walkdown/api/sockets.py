@@ -3,7 +3,8 @@
 from uuid import UUID
 
 from flask_login import current_user
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
+from socketio.exceptions import ConnectionRefusedError
 
 from walkdown.api.tokens import verify_token
 from walkdown.errors import InvalidTokenError, ServiceError

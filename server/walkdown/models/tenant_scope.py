@@ -9,7 +9,7 @@ from contextlib import contextmanager
 from uuid import UUID, uuid4
 
 from flask import g
-from sqlalchemy import BigInteger, ForeignKey, event, null
+from sqlalchemy import BigInteger, ForeignKey, Uuid, cast, event, null, select
 from sqlalchemy.orm import Mapped, ORMExecuteState, Session, mapped_column, with_loader_criteria
 
 from walkdown.models.base import Base
@@ -74,7 +74,9 @@ def restrict_to_current_tenant(state: ORMExecuteState) -> None:
     state.statement = state.statement.options(
         with_loader_criteria(
             TenantModel,
-            lambda model: model.tenant_id == tenant_id,
+            # The subquery makes PostgreSQL plan for a tenant of average size. Given a literal id
+            # that its statistics lack, it expects one row and can choose a quadratic plan.
+            lambda model: model.tenant_id == select(cast(tenant_id, Uuid)).scalar_subquery(),
             include_aliases=True,
             propagate_to_loaders=False,
         )

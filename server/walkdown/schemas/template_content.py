@@ -21,7 +21,9 @@ QUESTION_TYPES_BY_SETTING = {
 MIN_CHOICE_COUNT = 2
 WEIGHT_ERROR = f"Enter a weight from 0 to {limits.MAX_WEIGHT:,}."
 MAX_SCORE_ERROR = f"Enter a whole number from 1 to {limits.MAX_SCORE}."
-NUMBER_ERRORS = dict.fromkeys(["invalid", "special", "too_large"], "Enter a number.")
+NUMBER_ERRORS: dict[str, Any] = dict.fromkeys(
+    ["invalid", "special", "too_large"], "Enter a number."
+)
 
 
 def _create_choice_list_field() -> BoundedList:

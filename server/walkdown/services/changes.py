@@ -12,7 +12,7 @@ from walkdown.services.live_updates import announce_change
 _ASSIGN_CHANGE_NUMBER_STATEMENT = select(literal(1)).add_cte(
     *(
         update(model)
-        .where(model.tenant_id == bindparam("current_tenant_id"), model.change_number.is_(None))
+        .where(model.change_number.is_(None))
         .values(change_number=bindparam("new_change_number"))
         .cte(f"numbered_{model.__tablename__}")
         for model in SyncedModel.__subclasses__()
@@ -27,11 +27,8 @@ def commit_changes() -> None:
     ascending order and a cursor never passes an uncommitted row. It is the last lock that the
     transaction takes, so a tenant's writers wait for each other only here.
     """
-    tenant_id = get_current_tenant_id()
     db.session.flush()
-    db.session.execute(
-        _ASSIGN_CHANGE_NUMBER_STATEMENT,
-        {"current_tenant_id": tenant_id, "new_change_number": increment_counter(CHANGE_COUNTER)},
-    )
+    change_number = increment_counter(CHANGE_COUNTER)
+    db.session.execute(_ASSIGN_CHANGE_NUMBER_STATEMENT, {"new_change_number": change_number})
     db.session.commit()
-    announce_change(tenant_id)
+    announce_change(get_current_tenant_id())
