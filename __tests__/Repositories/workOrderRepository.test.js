@@ -153,3 +153,13 @@ test('an unsent start does not reopen an order that a download closed', async ()
     status: 'closedSynced',
   });
 });
+
+test('an unsent start of a closed order is not sent, because the site would refuse the whole mutation', async () => {
+  await startWorkOrder(database, id);
+  await editOrder({ title: 'New title' });
+  await storeSiteWorkOrder(database, { id, version: 2, status: 'completed' });
+
+  const { changes } = await freezeMutation(database, id);
+
+  expect(changes).toEqual({ title: 'New title' });
+});

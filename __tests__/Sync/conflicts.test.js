@@ -134,6 +134,14 @@ describe('two phones', () => {
       ]);
     });
 
+    test('show the second resolution on the first phone too', async () => {
+      await otherPhone.sync.syncNow();
+
+      expect(await listComments(otherPhone.database, id)).toMatchObject([
+        { body: longResolution },
+      ]);
+    });
+
     test('cause one notice for each party', async () => {
       expect((await site.getState()).completionNotices).toHaveLength(
         site.parties.length,

@@ -156,6 +156,30 @@ describe('a signed-in phone', () => {
     expect(phone.proxy.listRequests({ path: '/auth/refresh' })).toHaveLength(1);
   });
 
+  test('refreshes a token that is past its expiry before it uploads a photo', async () => {
+    await addWorkOrderPhoto(phone, await createLocalWorkOrder(phone));
+    const { expiresAt } = await phone.platform.secureStorage.getSession();
+    installFakeTimers({ now: new Date(expiresAt) });
+    phone.proxy.clearRequests();
+
+    await phone.sync.syncNow();
+
+    expect(phone.proxy.listRequests()[0].path).toBe('/auth/refresh');
+  });
+
+  test('stays signed out when a re-authentication finishes after the sign-out', async () => {
+    const hold = createRequestHold();
+    phone.proxy.addRule({ path: '/auth/login', fault: hold.fault });
+    const profilePromise = phone.session.reauthenticate(phone.login.password);
+    await hold.arrival;
+
+    await phone.session.signOut();
+    hold.release();
+    await Promise.allSettled([profilePromise]);
+
+    expect(await phone.restart()).toBeNull();
+  });
+
   test('stays signed in when a refresh response is lost', async () => {
     expireDownloadTokens();
     phone.proxy.addRule({ path: '/auth/refresh', fault: dropResponse });

@@ -7,7 +7,7 @@ import { scenarioArbitrary } from './scenarioArbitrary';
 
 const USAGE =
   'Usage: npm run simulate -- [--seed N] [--run-count M] [--path P]';
-const PROGRESS_INTERVAL = 50;
+const PROGRESS_INTERVAL = 25;
 
 const parseOptions = () => {
   const { values } = parseArgs({
@@ -32,17 +32,29 @@ const parseOptions = () => {
 const runSimulation = async ({ seed, runCount, path }) => {
   const totals = {};
   let passedCount = 0;
+  let hasFailed = false;
   const startTime = performance.now();
 
-  const property = fc.asyncProperty(scenarioArbitrary, async steps => {
-    for (const [name, count] of Object.entries(await runScenario(steps))) {
+  const reportPass = counts => {
+    for (const [name, count] of Object.entries(counts)) {
       totals[name] = (totals[name] ?? 0) + count;
     }
     passedCount += 1;
-    if (passedCount % PROGRESS_INTERVAL === 0) {
+    if (!hasFailed && passedCount % PROGRESS_INTERVAL === 0) {
       console.log(`${passedCount} runs passed`);
     }
-  });
+  };
+  const reportFailure = (steps, error) => {
+    hasFailed = true;
+    console.log(
+      `Violation in ${steps.length} steps, shrinking: ${error.message}`,
+    );
+    throw error;
+  };
+
+  const property = fc.asyncProperty(scenarioArbitrary, steps =>
+    runScenario(steps).then(reportPass, error => reportFailure(steps, error)),
+  );
   await fc.assert(property, {
     seed,
     path,

@@ -1,5 +1,6 @@
 import FakeTimers from '@sinonjs/fake-timers';
 import assert from 'node:assert/strict';
+import { countPendingRecords } from '../../src/Repositories/pendingRecordRepository';
 import { getProfile } from '../../src/Repositories/settingsRepository';
 import { deletionActions } from './deletionActions';
 import { CLOCKS, NETWORK_FAULTS } from './faults';
@@ -8,6 +9,8 @@ import { checkInvariants } from './invariants';
 import { siteActions } from './siteActions';
 import { readConflictNotices, workOrderActions } from './workOrderActions';
 import { createWorld } from './world';
+
+const MAX_SETTLE_ATTEMPTS = 2;
 
 const ACTIONS = {
   ...workOrderActions,
@@ -108,18 +111,23 @@ const runStep = async (world, step) => {
   }
 };
 
-/** With no more faults: one round for every phone to upload, and one to download the rest. */
+const syncWithoutFaults = async phone => {
+  await restoreSession(phone);
+  await runOnline(phone, () => phone.sync.syncNow());
+  await restoreSession(phone);
+};
+
+/** Each phone uploads, with at most one retry. Then all of them download the others' changes. */
 const settleWorld = async world => {
-  const syncPhone = async phone => {
-    await restoreSession(phone);
-    await runOnline(phone, () => phone.sync.syncNow());
-    await restoreSession(phone);
-  };
   for (const phone of world.phones) {
-    await syncPhone(phone);
+    for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+      if ((await countPendingRecords(phone.database)) > 0) {
+        await syncWithoutFaults(phone);
+      }
+    }
   }
   await siteActions.deliverDelayedRequests(world);
-  await Promise.all(world.phones.map(syncPhone));
+  await Promise.all(world.phones.map(syncWithoutFaults));
   await Promise.all(world.phones.map(readConflictNotices));
 };
 

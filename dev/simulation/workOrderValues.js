@@ -37,7 +37,7 @@ const CHANGE_BUILDERS = {
 
 export const EDITABLE_FIELDS = Object.keys(CHANGE_BUILDERS);
 
-/** No two saves in a run give one of these fields the same value. */
+/** Each value of these fields is generated once in a run. */
 export const UNIQUE_FIELDS = ['title', 'description', 'dueDate', 'resolution'];
 
 export const buildChanges = (world, field) =>

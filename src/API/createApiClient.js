@@ -26,6 +26,12 @@ export const createApiClient = (session, signal) => {
     });
 
   return {
+    refreshExpiredToken: async () => {
+      if (session.isAccessTokenExpired()) {
+        await session.refreshAccessToken(session.getAccessToken(), signal);
+      }
+    },
+
     sendRequest: async config => {
       const accessToken = requireAccessToken(session);
       try {

@@ -1,5 +1,15 @@
 const MAX_PARAMETER_COUNT = 32766;
 
+const listValues = (rows, columns) => {
+  const values = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      values.push(row[column]);
+    }
+  }
+  return values;
+};
+
 /** Inserts or replaces `rows` with as few statements as SQLite's parameter limit allows. */
 export const replaceRows = async (database, table, columns, rows) => {
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
@@ -10,7 +20,7 @@ export const replaceRows = async (database, table, columns, rows) => {
     await database.run(
       `INSERT OR REPLACE INTO ${table} (${columns.join()})
        VALUES ${batch.map(() => rowPlaceholder).join()}`,
-      batch.flatMap(row => columns.map(column => row[column])),
+      listValues(batch, columns),
     );
   }
 };

@@ -54,15 +54,17 @@ export const buildCreationChanges = workOrder => ({
   ...(isUnfinished(workOrder.status) ? {} : buildCloseChanges(workOrder)),
 });
 
-/** Status only moves forward, so an unsent start does not reopen an order that the site closed. */
-export const applyChanges = (workOrder, changes) => {
-  const changedOrder = { ...workOrder, ...changes };
-  const isReopened =
-    !isUnfinished(workOrder.status) && isUnfinished(changedOrder.status);
-  return isReopened
-    ? { ...changedOrder, status: workOrder.status }
-    : changedOrder;
+/** Status only moves forward, so an unsent start is void once the site has closed the order. */
+export const omitObsoleteStart = (workOrder, changes) => {
+  const { status, ...otherChanges } = changes;
+  const isObsolete = status === 'inProgress' && !isUnfinished(workOrder.status);
+  return isObsolete ? otherChanges : changes;
 };
+
+export const applyChanges = (workOrder, changes) => ({
+  ...workOrder,
+  ...omitObsoleteStart(workOrder, changes),
+});
 
 /** The part of conflicting `changes` that lost to the values in `siteOrder`. */
 export const findReplacedChanges = (changes, siteOrder) => {

@@ -1,6 +1,7 @@
 import {
   buildCreationChanges,
   CREATED_VERSION,
+  omitObsoleteStart,
 } from '../Domain/workOrderChanges';
 import { createId } from '../Utils/createId';
 import { markCommentsUnsent } from './commentRepository';
@@ -23,7 +24,7 @@ const buildMutation = async (transaction, entry) => {
       ? buildCreationChanges(
           await requireWorkOrderRow(transaction, workOrderId),
         )
-      : entry.pendingChanges;
+      : omitObsoleteStart(entry.siteCopy, entry.pendingChanges);
   const mutation = {
     id: workOrderId,
     mutationId: createId(),

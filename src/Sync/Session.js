@@ -61,16 +61,17 @@ export class Session {
   }
 
   async reauthenticate(password) {
-    const { hostName, username, userId } = this.#profile;
+    const { hostName, username } = this.#profile;
     const login = await requestLogin(this.#getLoginDependencies(hostName), {
       hostName,
       username,
       password,
     });
-    if (login.userId !== userId) {
+    // The site may have given the name to someone else, or the user may have signed out meanwhile.
+    if (login.userId !== this.#profile?.userId) {
       throw new AppError(
         'invalid_credentials',
-        `"${username}" is now user ${login.userId}, but the local data belongs to ${userId}`,
+        `The local data does not belong to user ${login.userId}`,
       );
     }
     return this.#saveLogin(hostName, login);
@@ -78,6 +79,7 @@ export class Session {
 
   async signOut() {
     await this.#hooks.stopSync();
+    await Promise.allSettled([this.#refreshPromise]);
 
     // Deleting the profile is the commit point: `restore` finishes an interrupted sign-out.
     await this.#database.reset();
@@ -104,9 +106,14 @@ export class Session {
     return this.#tokens?.accessToken ?? null;
   }
 
-  /** Replaces `refusedToken`. Concurrent callers share one request, which `signal` can abort. */
-  async refreshAccessToken(refusedToken, signal) {
-    if (this.getAccessToken() === refusedToken) {
+  /** By the phone's clock, so it is only a hint. The site's 401 decides. */
+  isAccessTokenExpired() {
+    return Date.parse(this.#tokens?.expiresAt) <= Date.now();
+  }
+
+  /** Replaces `staleToken`. Concurrent callers share one request, which `signal` can abort. */
+  async refreshAccessToken(staleToken, signal) {
+    if (this.getAccessToken() === staleToken) {
       this.#refreshPromise ??= this.#requestRefresh(signal).finally(() => {
         this.#refreshPromise = null;
       });

@@ -3,6 +3,7 @@ import {
   addSyncLog,
   getLatestSyncLog,
 } from '../Repositories/syncLogRepository';
+import { hasSendableUploads } from '../Repositories/uploadRepository';
 import { downloadAll } from './downloadAll';
 import { pruneOldData } from './pruneOldData';
 import { requireConnection } from './requireConnection';
@@ -17,6 +18,7 @@ import { uploadAll } from './uploadAll';
  * @property {object} fileStorage
  * @property {object} network
  * @property {object} client The authenticated API client.
+ * @property {{uploadedCount: number, failedCount: number, downloadedCount: number}} [counts]
  * @property {boolean} isManual
  * @property {(recordId: string) => boolean} shouldRetryRejected
  * @property {(progress: object) => void} onProgress
@@ -28,6 +30,10 @@ import { uploadAll } from './uploadAll';
 const runSteps = async context => {
   try {
     await requireConnection(context.network);
+    if (await hasSendableUploads(context.database)) {
+      // A 401 wastes a photo's bytes, and one sent in mid-upload can look like a broken connection.
+      await context.client.refreshExpiredToken();
+    }
     await uploadAll(context);
     const serverTime = await downloadAll(context);
     await pruneOldData(context, serverTime);

@@ -14,7 +14,7 @@ import { uploadWorkOrder } from './uploadWorkOrder';
 const MAX_CONCURRENT_UPLOADS = 5;
 const MAX_CONSECUTIVE_TIMEOUTS = 5;
 
-export const UPLOAD_STEPS = [
+const UPLOAD_STEPS = [
   {
     name: 'photos',
     uploadType: 'photo',

@@ -70,15 +70,22 @@ export const checkEditsAreAccountedFor = (
   });
 };
 
-/** A resend that undid a later change would set the same value in a second revision. */
-export const checkNoEditIsAppliedTwice = ({ revisions }) => {
-  const values = revisions
-    .flatMap(({ changes }) => UNIQUE_FIELDS.map(field => changes[field]?.new))
-    .filter(Boolean);
-  const repeatedValues = values.filter(
-    (value, index) => values.indexOf(value) !== index,
+/** A resend that undid a later change would set a value in more revisions than it had saves. */
+export const checkNoEditIsAppliedTwice = ({ ledger }, { revisions }) => {
+  const edits = ledger
+    .list('edit')
+    .filter(edit => UNIQUE_FIELDS.includes(edit.field));
+  const appliedValues = revisions.flatMap(({ changes }) =>
+    Object.values(changes).map(change => change.new),
   );
-  assert.deepEqual(repeatedValues, [], `Applied twice: ${repeatedValues}`);
+  for (const { value } of edits) {
+    const saveCount = edits.filter(edit => edit.value === value).length;
+    const revisionCount = appliedValues.filter(item => item === value).length;
+    assert(
+      revisionCount <= saveCount,
+      `"${value}" was saved ${saveCount} times and applied ${revisionCount} times`,
+    );
+  }
 };
 
 /** A phone may replace only a description that its user saw or wrote. */

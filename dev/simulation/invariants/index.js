@@ -17,7 +17,7 @@ export const checkInvariants = async (world, siteState) => {
   checkAnswersMatch(world, siteState);
   checkCompletionNotices(siteState);
   checkEditsAreAccountedFor(world, siteState);
-  checkNoEditIsAppliedTwice(siteState);
+  checkNoEditIsAppliedTwice(world, siteState);
   checkNoUnseenDescriptionIsReplaced(world, siteState);
   for (const phone of world.phones) {
     await checkPhoneAgreesWithSite(phone, siteState);
