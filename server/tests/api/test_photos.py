@@ -67,6 +67,19 @@ def test_orientation_is_applied(api_client):
     assert get_image_size(upload_and_download(api_client, rotated_jpeg)) == (60, 80)
 
 
+def test_photo_with_a_damaged_exif_tag_is_accepted(api_client):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Artist] = "text"
+    # Changing the tag's number gives XResolution a value that is not a number.
+    damaged_exif = exif.tobytes().replace(
+        ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    )
+
+    content = upload_and_download(api_client, build_jpeg(80, 60, exif=damaged_exif))
+
+    assert get_image_size(content) == (60, 80)
+
+
 def test_metadata_is_removed(api_client):
     exif = build_exif(ExifTags.Base.Artist, "private")
     jpeg = build_jpeg(exif=exif, comment="private", xmp=b"private")
@@ -78,6 +91,12 @@ def test_thumbnail_has_a_long_edge_of_400(api_client):
     thumbnail = upload_and_download(api_client, build_jpeg(1600, 1200), "?size=thumbnail")
 
     assert get_image_size(thumbnail) == (400, 300)
+
+
+def test_thumbnail_of_a_very_narrow_image_is_not_empty(api_client):
+    thumbnail = upload_and_download(api_client, build_jpeg(5000, 1), "?size=thumbnail")
+
+    assert get_image_size(thumbnail) == (400, 1)
 
 
 def test_png_is_stored_as_jpeg(api_client):

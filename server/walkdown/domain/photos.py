@@ -1,6 +1,7 @@
 """Checks an uploaded image and converts it to the JPEG files that the site stores."""
 
 import os
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -44,9 +45,7 @@ def process_photo(file: IO[bytes]) -> ProcessedPhoto:
         raise PayloadTooLargeError(TOO_LARGE_MESSAGE) from error
     except (OSError, ValueError, SyntaxError) as error:
         raise PhotoUnreadableError from error
-    width, height = image.size
-    image.thumbnail((THUMBNAIL_EDGE, THUMBNAIL_EDGE))
-    return ProcessedPhoto(jpeg, _encode_jpeg(image), width, height)
+    return ProcessedPhoto(jpeg, _encode_jpeg(_create_thumbnail(image)), image.width, image.height)
 
 
 def validate_photo_count(owner_type: PhotoOwnerType, photo_count: int) -> None:
@@ -61,10 +60,19 @@ def _load_image(file: IO[bytes]) -> Image.Image:
             raise PayloadTooLargeError(TOO_LARGE_MESSAGE)
         # `verify` would accept a truncated JPEG.
         source.load()
-        ImageOps.exif_transpose(source, in_place=True)
+        # Damaged EXIF raises many unrelated exception types, and the pixels are still usable.
+        with suppress(Exception):
+            ImageOps.exif_transpose(source, in_place=True)
         image = source.convert("RGB")
     image.info.clear()
     return image
+
+
+def _create_thumbnail(image: Image.Image) -> Image.Image:
+    # `Image.thumbnail` rounds the short edge of a very narrow image to 0.
+    scale = min(1, THUMBNAIL_EDGE / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height), reducing_gap=2)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
