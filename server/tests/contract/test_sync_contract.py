@@ -16,6 +16,11 @@ from tests.sync_helpers import (
 from walkdown.schemas.downloads import PAGE_SCHEMAS
 
 
+def upload_from_another_phone(client, payload):
+    headers = build_bearer_header(sign_in(client).json["accessToken"])
+    assert client.post("/workorders", json=payload, headers=headers).status_code == 200
+
+
 @pytest.mark.parametrize("entity_name", PAGE_SCHEMAS)
 def test_page_matches_its_schema(api_client, work_order, entity_name):
     assert PAGE_SCHEMAS[entity_name]().validate(download_page(api_client, entity_name)) == {}
@@ -84,14 +89,24 @@ def test_resent_close_returns_the_same_result(api_client, work_order):
 
 
 def test_description_of_the_site_wins_a_conflict(api_client, work_order):
-    other_phone_header = build_bearer_header(sign_in(api_client).json["accessToken"])
     other_payload = payloads.build_mutation_payload(work_order, description="Theirs")
-    api_client.post("/workorders", json=other_payload, headers=other_phone_header)
+    upload_from_another_phone(api_client, other_payload)
 
     payload = payloads.build_mutation_payload(work_order, description="Mine")
     result = upload_json(api_client, "/workorders", payload)
 
     assert (result["hasConflict"], result["workOrder"]["description"]) == (True, "Theirs")
+
+
+def test_second_resolution_is_downloaded_as_a_comment(api_client, work_order):
+    upload_from_another_phone(api_client, payloads.build_close_payload(work_order))
+    cursor = download_cursor(api_client, "workorders")
+
+    payload = payloads.build_close_payload(work_order, resolution="Second")
+    upload_json(api_client, "/workorders", payload)
+
+    [item] = download_items(api_client, "workorders", cursor)
+    assert list_values(item["comments"], "body") == ["Second"]
 
 
 def test_phone_does_not_conflict_with_itself(api_client, work_order):

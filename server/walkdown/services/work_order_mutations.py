@@ -16,6 +16,7 @@ from walkdown.services.records import find_locked_record
 from walkdown.services.work_order_revisions import (
     WorkOrderChange,
     insert_work_order,
+    mark_work_order_changed,
     update_work_order,
 )
 
@@ -63,5 +64,6 @@ def apply_mutation(user: User, installation_id: UUID, mutation: Mapping[str, Any
         db.session.add(
             Comment(work_order_id=work_order.id, author_id=user.id, body=merge.unapplied_resolution)
         )
+        mark_work_order_changed(work_order.id)
     commit_changes()
     return merge.has_conflict
