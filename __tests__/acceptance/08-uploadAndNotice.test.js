@@ -11,7 +11,8 @@ import { openWorkOrderList, selectFilter } from '../support/workOrderSteps';
 const countMailByParty = async site => {
   const { mail } = await site.getState();
   return site.parties.map(
-    party => mail.filter(message => message.to.includes(party.address)).length,
+    party =>
+      mail.filter(message => message.to.startsWith(party.address)).length,
   );
 };
 

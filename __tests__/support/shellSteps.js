@@ -36,7 +36,6 @@ export const syncNow = async () => {
   await screen.findByRole('button', {
     name: 'Sync now',
     busy: false,
-    includeHiddenElements: true,
   });
 };
 

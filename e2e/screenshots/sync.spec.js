@@ -1,5 +1,6 @@
 import { createTestSite } from '../../dev/testing/testSite';
 import { addPhoto } from '../steps/photos';
+import { installQueryFaults, setQueryFault } from '../steps/queryFaults';
 import { getButton, openTab, signIn, syncNow } from '../steps/shell';
 import { failRequests, holdRequests, SERVER_ERROR } from '../steps/siteFaults';
 import {
@@ -105,4 +106,18 @@ test('sync, with failures and a conflict', async ({ openPhone }) => {
   await syncNow(phone);
   await getButton(phone, 'Sync history').click();
   await captureScreen(phone, 'sync-history');
+});
+
+test('sync, loading and error', async ({ openPhone }) => {
+  const site = await createTestSite();
+  const phone = await openPhone({ configurePlatform: installQueryFaults });
+  await signIn(phone, site.getLogin());
+  const sqlText = 'conflictNotices';
+
+  await setQueryFault(phone, { effect: 'delay', sqlText });
+  await openTab(phone, 'Sync');
+  await captureScreen(phone, 'sync-loading');
+  await setQueryFault(phone, { effect: 'fail', sqlText });
+  await getButton(phone, 'Try again').waitFor();
+  await captureScreen(phone, 'sync-error');
 });

@@ -1,6 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Text from './Text';
 import Touchable from './Touchable';
+
+const MAX_HALF_ROW_CHARACTER_COUNT = 40;
 
 /** With `fitContent`, a long value moves to its own row rather than wrap within half a row. */
 const DetailField = ({
@@ -11,13 +13,20 @@ const DetailField = ({
   fitContent = false,
   style,
 }) => {
+  const { fontScale } = useWindowDimensions();
+  const needsFullRow = value?.length * fontScale > MAX_HALF_ROW_CHARACTER_COUNT;
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
       onPress={onPress}
       hitSlop={5}
-      style={[styles.field, fitContent && styles.fitContent, style]}
+      style={[
+        styles.field,
+        fitContent && styles.fitContent,
+        needsFullRow && styles.fullRow,
+        style,
+      ]}
     >
       <Text variant="caption" color="textSecondary">
         {label}
@@ -31,6 +40,7 @@ const DetailField = ({
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: '45%' },
+  fullRow: { flexBasis: '100%' },
   fitContent: { flexBasis: 'auto', minWidth: '40%', maxWidth: '100%' },
 });
 

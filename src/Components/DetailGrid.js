@@ -9,7 +9,7 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    columnGap: spacing.screen,
     rowGap: spacing.gap,
   },
 });

@@ -5,7 +5,7 @@ import {
   waitForPendingCount,
 } from '../../support/pendingRecordSteps';
 import { setConnected } from '../../support/renderApp';
-import { fillField, pressButton, syncNow } from '../../support/shellSteps';
+import { fillField, openTab, pressButton } from '../../support/shellSteps';
 
 const BANNER_TEXT = 'Enter your password to keep syncing.';
 
@@ -33,7 +33,8 @@ test('an automatic sync shows a banner and lets the user keep working', async ()
 test('a manual sync asks for the password only', async () => {
   await reconnectWithRevokedLogin();
 
-  await syncNow();
+  await openTab('Sync');
+  await pressButton('Sync now');
 
   expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   expect(screen.queryByLabelText('User name')).toBeNull();
