@@ -7,13 +7,15 @@ import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from celery import Celery
+from celery.schedules import maybe_schedule
 from flask import Flask
 from redis import Redis, RedisError
 
 from dev.database import REPOSITORY_ROOT, PrerequisiteError
 from dev.settings import DATA_DIRECTORY
 
-IN_PROCESS_INTERVAL_SECONDS = 30
+POLL_INTERVAL_SECONDS = 1
 
 
 @contextmanager
@@ -34,23 +36,25 @@ def run_celery_worker(app: Flask) -> Iterator[None]:
 
 @contextmanager
 def run_periodic_tasks_in_process(app: Flask) -> Iterator[None]:
-    """Stand in for Celery's scheduler: run every periodic task now and at a fixed interval."""
-    celery_app = app.extensions["celery"]
+    """Stand in for Celery's scheduler: run each periodic task now, and then whenever it is due."""
     stop_event = threading.Event()
-
-    def run_until_stopped() -> None:
-        while not stop_event.is_set():
-            for entry in celery_app.conf.beat_schedule.values():
-                celery_app.tasks[entry["task"]].apply()
-            stop_event.wait(IN_PROCESS_INTERVAL_SECONDS)
-
-    thread = threading.Thread(target=run_until_stopped, daemon=True)
+    thread = threading.Thread(target=_run_schedule, args=[app.extensions["celery"], stop_event])
     thread.start()
     try:
         yield
     finally:
         stop_event.set()
         thread.join()
+
+
+def _run_schedule(celery_app: Celery, stop_event: threading.Event) -> None:
+    last_run_times = {}
+    while not stop_event.wait(POLL_INTERVAL_SECONDS):
+        for name, entry in celery_app.conf.beat_schedule.items():
+            schedule = maybe_schedule(entry["schedule"], app=celery_app)
+            if name not in last_run_times or schedule.is_due(last_run_times[name]).is_due:
+                last_run_times[name] = celery_app.now()
+                celery_app.tasks[entry["task"]].apply()
 
 
 def _check_redis(redis_url: str) -> None:

@@ -10,7 +10,7 @@ from email.message import EmailMessage
 
 from flask import Flask
 from flask_cors import CORS
-from werkzeug.serving import BaseWSGIServer, make_server
+from werkzeug.serving import BaseWSGIServer, WSGIRequestHandler, make_server
 
 from dev.background_tasks import run_celery_worker, run_periodic_tasks_in_process
 from dev.database import (
@@ -20,11 +20,23 @@ from dev.database import (
     migrate_database,
 )
 from dev.demo import load_demo_data
-from dev.settings import DATA_DIRECTORY, build_development_settings, get_host_name, get_port
+from dev.settings import (
+    DATA_DIRECTORY,
+    build_development_settings,
+    build_local_origin_pattern,
+    get_host_name,
+    get_port,
+)
 from dev.smtp_sink import LOOPBACK_ADDRESS, SmtpSink
 from walkdown.app import create_app
 
 MAIL_DIRECTORY = DATA_DIRECTORY / "mail"
+
+
+class RequestHandler(WSGIRequestHandler):
+    def connection_dropped(self, error: BaseException, environ: object = None) -> None:
+        # Werkzeug would otherwise parse a closed WebSocket's last frames as another request.
+        self.close_connection = True
 
 
 def create_development_app(**overrides: object) -> Flask:
@@ -32,7 +44,7 @@ def create_development_app(**overrides: object) -> Flask:
     settings = build_development_settings(**overrides)
     settings.media_root.mkdir(parents=True, exist_ok=True)
     app = create_app(settings)
-    CORS(app, expose_headers=["Retry-After"], max_age=3600)
+    CORS(app, origins=[build_local_origin_pattern()], expose_headers=["Retry-After"], max_age=3600)
     return app
 
 
@@ -40,14 +52,14 @@ def create_http_server(app: Flask, port: int, host: str = LOOPBACK_ADDRESS) -> B
     """Bind a threaded HTTP and WebSocket server. With `port` 0, `.port` has the chosen one."""
     # The application writes its own request log.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    return make_server(host, port, app, threaded=True)
+    return make_server(host, port, app, threaded=True, request_handler=RequestHandler)
 
 
 def save_message(message: EmailMessage) -> None:
     MAIL_DIRECTORY.mkdir(parents=True, exist_ok=True)
     path = MAIL_DIRECTORY / f"{datetime.now(UTC):%Y%m%d-%H%M%S-%f}.eml"
     path.write_bytes(message.as_bytes())
-    summary = message["Subject"] or message.get_content().strip()
+    summary = (message["Subject"] or message.get_content()).strip()
     print(f"Mail to {message['To']}: {summary} ({os.path.relpath(path)})", flush=True)
 
 

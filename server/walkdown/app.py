@@ -57,7 +57,7 @@ def _build_socketio_options(settings: Settings) -> dict[str, Any]:
     return {
         "async_mode": settings.socketio_async_mode,
         "client_manager": client_manager,
-        "cors_allowed_origins": settings.socketio_allowed_origins,
+        "cors_allowed_origins": settings.is_socketio_origin_allowed,
         # Long polling needs sticky sessions, which gunicorn's workers do not have.
         "transports": ["websocket"],
     }

@@ -1,6 +1,6 @@
 """The server's settings, and their validation from environment variables."""
 
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from pathlib import Path
 from typing import Any, Literal
@@ -45,7 +45,7 @@ class Settings:
     password_hash_method: str = "scrypt"
     socketio_async_mode: Literal["gevent", "threading"] = "threading"
     # None accepts only the origin of the request's own host.
-    socketio_allowed_origins: str | list[str] | None = None
+    is_socketio_origin_allowed: Callable[[str | None], bool] | None = None
 
 
 def _create_secret_field() -> fields.String:
