@@ -161,32 +161,40 @@ test('the history omits an automatic run that changed nothing', async () => {
 });
 
 describe('live updates', () => {
-  const waitForSocketCount = count =>
-    waitUntil(() => phone.proxy.countWebSockets() === count);
-
-  beforeEach(async () => {
+  const enterForeground = async () => {
+    phone.proxy.clearRequests();
     sync.setForeground(true);
     // One run for the foreground and one for the socket's connection.
     await waitUntil(() => countRuns() === 2 && !sync.getStatus().isSyncing);
-  });
+  };
+
+  const expectSiteChangeToArrive = async () => {
+    const { id, title } = await site.createWorkOrder({});
+    await waitUntil(() => getWorkOrder(phone.database, id));
+    expect(await getWorkOrder(phone.database, id)).toMatchObject({ title });
+  };
+
+  beforeEach(enterForeground);
 
   test('bring a change on the site to the phone', async () => {
-    const { id } = await site.createWorkOrder({ title: 'Flickering light' });
-
-    await waitUntil(() => getWorkOrder(phone.database, id));
-
-    expect(await getWorkOrder(phone.database, id)).toMatchObject({
-      title: 'Flickering light',
-    });
+    await expectSiteChangeToArrive();
   });
 
-  test('stop in the background and resume in the foreground', async () => {
+  test('close their socket in the background', async () => {
+    expect(phone.proxy.countWebSockets()).toBe(1);
+
     sync.setForeground(false);
-    await waitForSocketCount(0);
 
-    sync.setForeground(true);
-    await waitForSocketCount(1);
+    await waitUntil(() => phone.proxy.countWebSockets() === 0);
+  });
 
-    expect(sync.getStatus().errorCode).toBeNull();
+  test('reconnect with the latest token', async () => {
+    sync.setForeground(false);
+    await site.revokeLogins();
+    await phone.session.reauthenticate(phone.login.password);
+
+    await enterForeground();
+
+    await expectSiteChangeToArrive();
   });
 });

@@ -55,11 +55,12 @@ const runSimulation = async ({ seed, runCount, path }) => {
   const property = fc.asyncProperty(scenarioArbitrary, steps =>
     runScenario(steps).then(reportPass, error => reportFailure(steps, error)),
   );
+  const isReplay = path !== undefined;
   await fc.assert(property, {
     seed,
     path,
-    numRuns: runCount,
-    endOnFailure: path !== undefined,
+    numRuns: isReplay ? 1 : runCount,
+    endOnFailure: isReplay,
     includeErrorInReport: true,
   });
 
