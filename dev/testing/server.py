@@ -35,6 +35,8 @@ def main() -> None:
         app.extensions["smtp_sink"] = smtp_sink
         app.register_blueprint(control_blueprint)
         logging.disable(logging.INFO)
+        # Tests cause failed notices on purpose, and read the reasons from the database.
+        logging.getLogger("walkdown.services.notice_delivery").setLevel(logging.ERROR)
         migrate_database(app)
 
         http_server = create_http_server(app, port)

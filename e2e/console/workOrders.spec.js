@@ -131,6 +131,15 @@ test('leaving a form with unsaved input asks first', async ({ page }) => {
   await expect.poll(() => dialogTypes).toEqual(['beforeunload']);
 });
 
+test('a partly typed due date stops the form', async ({ page }) => {
+  await openWorkOrderPage(page, '/edit');
+  await page.getByLabel('Due date').pressSequentially('0115');
+
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByLabel('Due date')).toBeFocused();
+});
+
 test('a double click posts one comment', async ({ page }) => {
   const site = await openWorkOrderPage(page);
   await page.getByLabel('Add comment').fill('Parts are on order.');

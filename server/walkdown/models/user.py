@@ -32,7 +32,7 @@ class User(TenantModel):
 
 
 class Login(TenantModel):
-    """One sign-in on a phone. Its tokens are valid only while this row exists."""
+    """One sign-in. A phone's tokens or a console session are valid only while this row exists."""
 
     __tablename__ = "logins"
     __table_args__ = (build_foreign_key("user_id", "users"), build_index("user_id"))

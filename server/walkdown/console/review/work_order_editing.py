@@ -6,11 +6,11 @@ from flask import Blueprint, flash, render_template
 from flask.typing import ResponseReturnValue
 
 from walkdown.console.access import get_user
-from walkdown.console.fields import Assignee, render_form
+from walkdown.console.fields import render_form
 from walkdown.console.request_arguments import get_record_argument
 from walkdown.console.review.photos import store_uploaded_photos
 from walkdown.console.review.work_order_forms import CloseForm, VersionedForm, WorkOrderForm
-from walkdown.console.review.work_order_page import redirect_to_work_order
+from walkdown.console.review.work_order_page import get_assignee, redirect_to_work_order
 from walkdown.domain.enums import WorkOrderStatus
 from walkdown.domain.limits import MAX_TITLE_LENGTH
 from walkdown.errors import StaleWorkOrderError, ValidationFailedError
@@ -47,8 +47,7 @@ def create_work_order() -> ResponseReturnValue:
 @blueprint.route("/<uuid:work_order_id>/edit", methods=["GET", "POST"])
 def edit_work_order(work_order_id: UUID) -> ResponseReturnValue:
     work_order = get_record(WorkOrder, work_order_id)
-    assignee = Assignee(work_order.assignee_resource_id, work_order.assignee_group_id)
-    form = WorkOrderForm(obj=work_order, assignee=assignee)
+    form = WorkOrderForm(obj=work_order, assignee=get_assignee(work_order))
     if not form.is_submitted():
         form.base_version.data = work_order.version
     elif form.validate():

@@ -31,14 +31,14 @@ def show_work_order(work_order_id: UUID) -> ResponseReturnValue:
         "console/work_orders/page.html",
         form,
         work_order=work_order,
-        assign_form=AssignForm(formdata=None, assignee=_get_assignee(work_order)),
+        assign_form=AssignForm(formdata=None, assignee=get_assignee(work_order)),
         history=list_history(work_order),
     )
 
 
 @blueprint.post("/assign")
 def assign_work_order(work_order_id: UUID) -> ResponseReturnValue:
-    form = AssignForm(assignee=_get_assignee(get_record(WorkOrder, work_order_id)))
+    form = AssignForm(assignee=get_assignee(get_record(WorkOrder, work_order_id)))
     if not form.validate():
         flash(form.assignee.errors[0], "error")
         return redirect_to_work_order(work_order_id)
@@ -78,5 +78,5 @@ def redirect_to_work_order(work_order_id: UUID) -> ResponseReturnValue:
     return redirect(url_for("console.work_order_page.show_work_order", work_order_id=work_order_id))
 
 
-def _get_assignee(work_order: WorkOrder) -> Assignee:
+def get_assignee(work_order: WorkOrder) -> Assignee:
     return Assignee(work_order.assignee_resource_id, work_order.assignee_group_id)

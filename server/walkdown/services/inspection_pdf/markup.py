@@ -4,8 +4,6 @@ import re
 import unicodedata
 from xml.sax.saxutils import escape
 
-from reportlab.pdfbase.pdfmetrics import getFont
-
 from walkdown.services.inspection_pdf import theme
 
 # Inter's own placeholder glyph is blank, which would hide that text is missing.
@@ -24,7 +22,7 @@ def convert_to_markup(text: str, font_name: str) -> str:
 
 
 def _convert_character(character: str, font_name: str) -> str:
-    if ord(character) in getFont(font_name).face.charToGlyph:
+    if ord(character) in theme.load_embedded_font(font_name).face.charToGlyph:
         return character
     for fallback_font_name, pattern in FALLBACK_PATTERNS_BY_FONT.items():
         if pattern.match(character):

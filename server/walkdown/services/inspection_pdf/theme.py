@@ -52,8 +52,13 @@ TITLE = STRONG.clone("title", fontSize=21, leading=26)
 
 
 @cache
+def load_embedded_font(font_name: str) -> TTFont:
+    return TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf")
+
+
+@cache
 def register_fonts() -> None:
     for font_name in (REGULAR_FONT, SEMIBOLD_FONT):
-        registerFont(TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf"))
+        registerFont(load_embedded_font(font_name))
     for font_name in (CHINESE_FONT, JAPANESE_FONT, KOREAN_FONT):
         registerFont(UnicodeCIDFont(font_name))

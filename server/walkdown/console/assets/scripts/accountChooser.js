@@ -14,7 +14,7 @@ const renderOption = (account, escapeHtml) =>
   </div>`;
 
 /** The page holds only the selected accounts. The server searches the others. */
-const createAccountChooser = select => {
+const initAccountChooser = select => {
   const { searchUrl, emptyLabel } = select.dataset;
   let hasLoadFailed = false;
 
@@ -33,13 +33,16 @@ const createAccountChooser = select => {
         : 'No account matches.'
     }</div>`;
 
-  return new TomSelect(select, {
+  if (emptyLabel) {
+    select.prepend(new Option(emptyLabel, ''));
+  }
+  const chooser = new TomSelect(select, {
     valueField: 'id',
     labelField: 'name',
     searchField: ['name', 'code'],
     plugins: select.multiple ? ['remove_button'] : [],
-    placeholder: emptyLabel ?? 'Search by name or code',
-    allowEmptyOption: Boolean(emptyLabel && select.value),
+    placeholder: 'Search by name or code',
+    allowEmptyOption: Boolean(emptyLabel),
     preload: 'focus',
     loadThrottle: 150,
     refreshThrottle: 0,
@@ -47,10 +50,18 @@ const createAccountChooser = select => {
     load: loadAccounts,
     render: { option: renderOption, no_results: renderNoResults },
   });
+
+  // Screen readers use the text input in place of the <select>, which only holds the value.
+  select.hidden = true;
+  ['aria-describedby', 'aria-invalid']
+    .filter(name => select.hasAttribute(name))
+    .forEach(name =>
+      chooser.control_input.setAttribute(name, select.getAttribute(name)),
+    );
 };
 
 export const initAccountChoosers = () => {
   document
     .querySelectorAll('select.account-chooser')
-    .forEach(createAccountChooser);
+    .forEach(initAccountChooser);
 };

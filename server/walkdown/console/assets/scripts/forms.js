@@ -1,5 +1,16 @@
 const isSubmitting = form => form.getAttribute('aria-busy') === 'true';
 
+// A browser submits a partly typed date as empty, so the server cannot report it.
+const preventIncompleteInput = event => {
+  const input = [...event.target.elements].find(
+    element => element.validity?.badInput,
+  );
+  if (input) {
+    event.preventDefault();
+    input.reportValidity();
+  }
+};
+
 const preventRepeatedSubmit = event => {
   const form = event.target;
   if (event.defaultPrevented || form.method !== 'post') {
@@ -19,7 +30,9 @@ const resetSubmittedForms = () => {
 };
 
 const guardUnsavedInput = form => {
-  let hasUnsavedInput = form.querySelector('[aria-invalid="true"]') !== null;
+  // A form that the server refused starts with unsaved input.
+  let hasUnsavedInput =
+    form.querySelector('[aria-invalid="true"], [role="alert"]') !== null;
   form.addEventListener('input', () => {
     hasUnsavedInput = true;
   });
@@ -37,6 +50,7 @@ const focusFirstInvalidField = () => {
 };
 
 export const initForms = () => {
+  document.addEventListener('submit', preventIncompleteInput);
   document.addEventListener('submit', preventRepeatedSubmit);
   window.addEventListener('pageshow', resetSubmittedForms);
   document.querySelectorAll('form[data-guard]').forEach(guardUnsavedInput);

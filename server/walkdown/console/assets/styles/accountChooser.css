@@ -37,10 +37,6 @@
   white-space: nowrap;
 }
 
-.account-chooser.single.has-items input::placeholder {
-  color: transparent;
-}
-
 .account-chooser.focus .ts-control {
   outline: 2px solid var(--color-primary);
   outline-offset: -1px;
@@ -100,22 +96,14 @@
 }
 
 .ts-wrapper.account-filter .ts-control {
-  width: 148px;
+  min-width: 140px;
+  max-width: 260px;
   min-height: 36px;
   padding-left: 14px !important;
   border-color: var(--color-border);
   border-radius: 22px;
   font-size: 0.875rem;
   font-weight: 600;
-}
-
-.ts-wrapper.account-filter.has-items .ts-control {
-  width: auto;
-  max-width: 260px;
-}
-
-.account-filter:not(.focus, .has-items) input::placeholder {
-  color: var(--color-text);
 }
 
 @media (pointer: coarse) {

@@ -172,6 +172,11 @@ select.chip {
 }
 
 @media (max-width: 900px) {
+  .search-field:has(~ .account-filter) {
+    flex-basis: 100%;
+    max-width: none;
+  }
+
   .table {
     font-size: 0.875rem;
   }

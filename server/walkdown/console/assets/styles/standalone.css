@@ -1,13 +1,15 @@
 /* Pages without the sidebar: sign-in, and errors for a visitor who is not signed in. */
 .standalone {
+  --top-padding: max(40px, 14vh);
+
   display: flex;
   flex-direction: column;
   align-items: center;
   gap: 28px;
   min-height: 100vh;
-  padding: max(40px, 14vh) 16px 40px;
+  padding: var(--top-padding) 16px 40px;
   background: linear-gradient(var(--color-sidebar) 0 0) top / 100%
-    max(260px, 42vh) no-repeat;
+    calc(var(--top-padding) + 184px) no-repeat;
 }
 
 .standalone .brand {

@@ -5,7 +5,7 @@
 {% set section = "inspections" %}
 
 {% block title %}Inspections{% endblock %}
-{% block subtitle %}Completed in the field and synced to the site{% endblock %}
+{% block subtitle %}Completed in the field{% endblock %}
 
 {% block actions %}
   {% if page.items %}

@@ -26,7 +26,6 @@
 {% macro account_filter(account) -%}
   <select class="account-chooser account-filter" name="account" aria-label="Account" data-empty-label="All accounts"
     data-search-url="{{ url_for('console.account_search.search_accounts', scope='all') }}">
-    <option value="">All accounts</option>
     {% if account %}<option value="{{ account.id }}" data-code="{{ account.code }}" selected>{{ account.name }}</option>{% endif %}
   </select>
 {%- endmacro %}

@@ -38,7 +38,7 @@
 
 {% macro due_date(work_order, today) -%}
   {% if not work_order.due_date %}
-    <span class="muted">No date</span>
+    <span class="muted nowrap">No date</span>
   {% elif work_order.status == "completed" or work_order.due_date > today %}
     {{ work_order.due_date|day }}
   {% elif work_order.due_date == today %}
