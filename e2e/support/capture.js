@@ -27,6 +27,8 @@ export const captureScreen = async (page, name) => {
 export const captureConsolePage = async (page, name) => {
   for (const viewport of [TABLET_VIEWPORT, page.viewportSize()]) {
     await page.setViewportSize(viewport);
+    // A full-page screenshot draws sticky elements at the scroll position.
+    await page.evaluate(() => window.scrollTo(0, 0));
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/console/${name}.${viewport.width}.png`,

@@ -19,10 +19,6 @@ class Recurrence:
     start_date: date
     weekdays: Sequence[int] = ()
 
-    @property
-    def has_due_dates(self) -> bool:
-        return self.frequency != Frequency.WEEKLY or bool(self.weekdays)
-
 
 def list_due_dates(recurrence: Recurrence, first_date: date, last_date: date) -> list[date]:
     """Return the due dates from `first_date` to `last_date`, both included."""

@@ -12,7 +12,6 @@ from walkdown.extensions import db
 from walkdown.models import Schedule
 from walkdown.services.changes import commit_changes
 from walkdown.services.occurrences import update_occurrences
-from walkdown.services.recurrence import Recurrence
 from walkdown.services.setup_lock import lock_site_setup
 
 TOO_MANY_ACCOUNTS_MESSAGE = (
@@ -34,7 +33,8 @@ class ScheduleValues:
 
 
 def save_schedule(values: ScheduleValues, schedule: Schedule | None = None) -> Schedule:
-    _validate_schedule(values)
+    if len(values.account_ids) > MAX_ACCOUNTS_PER_SCHEDULE:
+        raise ValidationFailedError.for_field("account_ids", TOO_MANY_ACCOUNTS_MESSAGE)
     lock_site_setup()
     schedule = schedule or Schedule()
     schedule.template_id = values.template_id
@@ -56,10 +56,3 @@ def set_schedule_active(schedule: Schedule, active: bool) -> None:
     schedule.active = active
     update_occurrences(schedule)
     commit_changes()
-
-
-def _validate_schedule(values: ScheduleValues) -> None:
-    if not Recurrence(values.frequency, values.start_date, values.weekdays).has_due_dates:
-        raise ValidationFailedError.for_field("weekdays", "Choose at least one day.")
-    if len(values.account_ids) > MAX_ACCOUNTS_PER_SCHEDULE:
-        raise ValidationFailedError.for_field("account_ids", TOO_MANY_ACCOUNTS_MESSAGE)

@@ -91,6 +91,7 @@ def test_preview_lists_the_next_due_dates(admin_client):
     ("frequency", "weekdays", "expected_text"),
     [
         ("daily", [], "Every day"),
+        ("weekly", [5], "Every Saturday"),
         ("weekly", [4, 0], "Every Mon, Fri"),
         ("weekly", [0, 1, 2, 3, 4], "Monday to Friday"),
         ("weekly", [], "Choose the days and a start date to see when it’s due."),

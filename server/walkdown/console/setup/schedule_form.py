@@ -1,4 +1,4 @@
-from wtforms import RadioField, SelectField, SelectMultipleField
+from wtforms import Field, RadioField, SelectField, SelectMultipleField, ValidationError
 from wtforms.widgets import CheckboxInput
 
 from walkdown.console.access import get_tenant
@@ -11,7 +11,7 @@ from walkdown.console.fields import (
     require_value,
 )
 from walkdown.console.setup.fields import parse_optional_id
-from walkdown.console.setup.recurrence_text import WEEKDAY_NAMES
+from walkdown.console.setup.recurrence_text import SHORT_WEEKDAY_NAMES
 from walkdown.domain.enums import Frequency
 from walkdown.models import Schedule
 from walkdown.services.choices import list_all_templates
@@ -28,11 +28,15 @@ class RecurrenceForm(ConsoleForm):
     )
     weekdays = SelectMultipleField(
         "On these days",
-        choices={str(index): name for index, name in enumerate(WEEKDAY_NAMES)},
+        choices={str(index): name for index, name in enumerate(SHORT_WEEKDAY_NAMES)},
         coerce=int,
         option_widget=CheckboxInput(),
     )
     start_date = DayField("Starts on", [require_value("Choose a start date.")])
+
+    def validate_weekdays(self, field: Field) -> None:
+        if self.frequency.data == Frequency.WEEKLY and not field.data:
+            raise ValidationError("Choose at least one day.")
 
     def build_recurrence(self) -> Recurrence:
         data = self.data

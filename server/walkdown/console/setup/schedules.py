@@ -10,6 +10,7 @@ from walkdown.console.setup.fields import catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.console.setup.recurrence_text import describe_recurrence
 from walkdown.console.setup.schedule_form import RecurrenceForm, ScheduleForm
+from walkdown.domain.formatting import format_day
 from walkdown.domain.limits import MAX_ACCOUNTS_PER_SCHEDULE
 from walkdown.models import Schedule
 from walkdown.services import setup_lists
@@ -65,10 +66,12 @@ def edit_schedule(schedule_id: UUID | None = None) -> ResponseReturnValue:
 def preview_due_dates() -> ResponseReturnValue:
     """Return the HTML fragment that lists the next due dates of the form's current values."""
     form = RecurrenceForm(formdata=request.args)
-    if not form.validate() or not (recurrence := form.build_recurrence()).has_due_dates:
+    if not form.validate():
         return render_template("setup/due_dates.html", due_dates=[])
+    recurrence = form.build_recurrence()
     return render_template(
         "setup/due_dates.html",
+        format_day=format_day,
         description=describe_recurrence(recurrence),
         due_dates=list_next_due_dates(recurrence, get_tenant().today, PREVIEW_DATE_COUNT),
     )

@@ -10,6 +10,7 @@ from typing import TYPE_CHECKING, cast
 from xml.etree.ElementTree import ParseError
 
 from openpyxl import load_workbook
+from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
 
 from walkdown.services.imports.sheets import (
     MAX_COLUMN_COUNT,
@@ -65,13 +66,14 @@ def _read_worksheet(worksheet: "ReadOnlyWorksheet") -> Sheet:
     # Some exporters declare a wrong range, which read-only mode would trust.
     worksheet.reset_dimensions()
     rows = collect_rows(
-        [_format_cell(cell.value, cell.number_format) for cell in cells[: MAX_COLUMN_COUNT + 1]]
+        [_format_cell(cell) for cell in cells[: MAX_COLUMN_COUNT + 1]]
         for cells in islice(worksheet.iter_rows(), EXCEL_ROW_COUNT)
     )
     return Sheet(name=worksheet.title, rows=rows)
 
 
-def _format_cell(value: object, number_format: str | None) -> str:
+def _format_cell(cell: ReadOnlyCell | EmptyCell) -> str:
+    value = cell.value
     if value is None:
         return ""
     if isinstance(value, bool):
@@ -79,8 +81,8 @@ def _format_cell(value: object, number_format: str | None) -> str:
     if isinstance(value, int | float):
         # Excel displays 15 significant digits.
         digits = f"{value:.15g}"
-        if number_format and ZERO_PADDED_FORMAT.fullmatch(number_format):
-            return digits.zfill(len(number_format))
+        if cell.number_format and ZERO_PADDED_FORMAT.fullmatch(cell.number_format):
+            return digits.zfill(len(cell.number_format))
         return digits
     if isinstance(value, datetime):
         return value.date().isoformat()

@@ -140,8 +140,30 @@ html:has(.editor-banner) {
     grid-template-columns: minmax(0, 1fr);
   }
 
+  /* The outline becomes a scrolling row above the questions. */
   .editor-aside {
-    position: static;
+    display: contents;
+  }
+
+  .outline {
+    order: -1;
+  }
+
+  .outline-list {
+    display: flex;
+    gap: 8px;
+    margin: 0 0 8px;
+  }
+
+  .outline-link {
+    max-width: 260px;
+    padding-inline: 12px;
+    border: 1px solid var(--color-border);
+    border-radius: 22px;
+  }
+
+  .outline-number {
+    display: none;
   }
 }
 

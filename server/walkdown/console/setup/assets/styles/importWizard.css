@@ -140,6 +140,11 @@ form:not([aria-busy='true']) .when-busy {
   flex-basis: 260px;
 }
 
+.table td.question-cell {
+  width: 55%;
+  max-width: none;
+}
+
 .row-number {
   width: 64px;
   color: var(--color-text-secondary);

@@ -2,9 +2,21 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  min-width: 200px;
   min-height: 40px;
   overflow-wrap: anywhere;
+}
+
+.table td:has(> .name-cell) {
+  min-width: 240px;
+  max-width: 420px;
+}
+
+.name-cell .caption,
+.table td.text-cell > .caption {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .text-cell {

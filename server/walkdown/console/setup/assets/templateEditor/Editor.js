@@ -20,7 +20,7 @@ export class Editor {
   openedQuestion = null;
   draggedQuestion = null;
   dropTarget = null;
-  lastDeletion = null;
+  deletions = [];
   announcement = '';
 
   constructor({ template, onEdit, onViewChange }) {
@@ -93,6 +93,18 @@ export class Editor {
     this.addQuestion(section, section.questions.indexOf(question) + 1, fields);
   }
 
+  /** The first of `texts` fills `question`. The others become questions with the same settings. */
+  pasteQuestions(question, [firstText, ...otherTexts]) {
+    const { questions } = findSectionOf(this.template, question);
+    const settings = { ...serializeQuestion(question), id: undefined };
+    const newQuestions = otherTexts.map(text =>
+      createQuestion({ ...settings, text }),
+    );
+    questions.splice(questions.indexOf(question) + 1, 0, ...newQuestions);
+    this.setField(question, 'text', firstText);
+    this.openQuestion(newQuestions.at(-1));
+  }
+
   duplicateQuestion(question) {
     this.addQuestionAfter(question, {
       ...serializeQuestion(question),
@@ -141,27 +153,27 @@ export class Editor {
   }
 
   deleteNode(siblings, node, message) {
-    this.lastDeletion = {
+    this.deletions.push({
       siblings,
       node,
       index: siblings.indexOf(node),
       message,
-    };
+    });
+    this.openedQuestion = null;
     removeItem(siblings, node);
     this.onEdit();
     this.focusControl(this.template, 'undo');
   }
 
   undoDeletion() {
-    const { siblings, node, index } = this.lastDeletion;
+    const { siblings, node, index } = this.deletions.pop();
     siblings.splice(index, 0, node);
-    this.lastDeletion = null;
     this.onEdit();
     this.focusControl(node, node.questions ? 'title' : 'handle');
   }
 
-  dismissDeletion() {
-    this.lastDeletion = null;
+  dismissDeletions() {
+    this.deletions = [];
     this.onViewChange();
   }
 

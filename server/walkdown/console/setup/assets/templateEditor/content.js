@@ -51,7 +51,9 @@ const serializeNumber = text => {
   if (text.trim() === '') {
     return null;
   }
-  return Number.isFinite(Number(text)) ? Number(text) : text;
+  // A comma before three digits may separate thousands, so it is not read as a decimal comma.
+  const number = Number(text.replace(/,(?!\d{3})/, '.'));
+  return Number.isFinite(number) ? number : text;
 };
 
 const serializeChoices = choices =>

@@ -5,8 +5,8 @@
       {% set day_count = (due_date - tenant.today).days %}
       <li>
         <span class="caption due-weekday">{{ due_date.strftime("%a") }}</span>
-        <span class="grow strong">{{ due_date|day }}</span>
-        <span class="caption">{{ "In " ~ day_count|count_of("day") if day_count else "Today" }}</span>
+        <span class="grow strong">{{ format_day(due_date) }}</span>
+        <span class="caption">{{ {0: "Today", 1: "Tomorrow"}.get(day_count, "In " ~ day_count|count_of("day")) }}</span>
       </li>
     {% endfor %}
   </ol>

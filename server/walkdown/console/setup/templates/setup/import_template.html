@@ -25,7 +25,7 @@
       {% set type_label = type_labels[row.question.type] %}
       <tr>
         <td class="row-number">{{ row_number }}</td>
-        <td class="text-cell">
+        <td class="text-cell question-cell">
           <span class="strong">{{ row.question.text }}</span>
           <span class="caption">{{ describe_settings(row.question) }}</span>
         </td>

@@ -38,7 +38,7 @@
       {{ forms.messages(form.weekdays) }}
     </fieldset>
     <div class="field-row">
-      {{ forms.field(form.start_date, "Also sets the day of the month.") }}
+      {{ forms.field(form.start_date, "Monthly and longer repeats keep this day.") }}
       {{ forms.field(form.assignee, "Everyone sees an unassigned inspection.") }}
     </div>
     {{ forms.footer("Save schedule", url_for(".list_schedules")) }}

@@ -13,7 +13,7 @@ import { renderSection } from './sectionView';
 
 const renderUndoBar = editor =>
   html`<div class="undo-bar" role="status">
-    ${editor.lastDeletion.message}
+    ${editor.deletions.at(-1).message}
     ${renderButton({
       id: getControlId(editor.template, 'undo'),
       label: 'Undo',
@@ -21,7 +21,7 @@ const renderUndoBar = editor =>
       isSmall: true,
       onClick: () => editor.undoDeletion(),
     })}
-    ${renderIconButton({ label: 'Dismiss', iconName: 'close', onClick: () => editor.dismissDeletion() })}
+    ${renderIconButton({ label: 'Dismiss', iconName: 'close', onClick: () => editor.dismissDeletions() })}
   </div>`;
 
 const renderDiscardDialog = (session, { versions }) =>
@@ -84,6 +84,6 @@ export const renderEditor = (editor, session, page) =>
     <div class="columns editor-columns" ?inert=${session.isBusy}>
       ${renderTemplate(editor, page)} ${renderOutline(editor, page)}
     </div>
-    ${editor.lastDeletion ? renderUndoBar(editor) : nothing}
+    ${editor.deletions.length > 0 ? renderUndoBar(editor) : nothing}
     ${renderDiscardDialog(session, page)}
     <p class="visually-hidden" aria-live="polite">${editor.announcement}</p>`;

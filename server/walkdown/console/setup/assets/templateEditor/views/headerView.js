@@ -33,7 +33,9 @@ const FAILURE_RENDERERS = {
     renderBanner(
       'warning',
       'You’ve been signed out',
-      'Keep this page open. It saves your changes once you’ve signed in again.',
+      session.hasUnsavedChanges
+        ? 'Keep this page open. It saves your changes once you’ve signed in again.'
+        : 'Sign in, then come back to this page and try again.',
       html`<a
         class="button button-secondary button-small"
         href=${session.urls.list}
@@ -47,11 +49,13 @@ const FAILURE_RENDERERS = {
       'Your latest changes aren’t saved',
       session.failure.message,
     ),
-  connection: () =>
+  connection: session =>
     renderBanner(
       'warning',
       'The site can’t be reached',
-      'Keep this page open. It saves your changes when the connection is back.',
+      session.hasUnsavedChanges
+        ? 'Keep this page open. It saves your changes when the connection is back.'
+        : 'Check your connection and try again.',
     ),
 };
 
@@ -87,7 +91,7 @@ const describePublication = ({ versions, isActive }, hasChanges) => {
   }
   return hasChanges
     ? `Phones use version ${versions[0].version} until you publish.`
-    : `Phones use this version. Any change starts a draft.`;
+    : 'Phones use this version. Any change starts a draft.';
 };
 
 export const renderHeader = (editor, session, page) => {

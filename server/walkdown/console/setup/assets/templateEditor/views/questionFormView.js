@@ -23,6 +23,15 @@ const renderText = (editor, question) => {
     }
   };
 
+  const handlePaste = event => {
+    const lines = event.clipboardData.getData('text/plain').split('\n');
+    const texts = lines.map(line => line.trim()).filter(Boolean);
+    if (texts.length > 1 && !question.text) {
+      event.preventDefault();
+      editor.pasteQuestions(question, texts);
+    }
+  };
+
   return html`<div class="field">
     <textarea
       class="input question-input"
@@ -35,6 +44,7 @@ const renderText = (editor, question) => {
       .value=${question.text}
       @input=${event => editor.setField(question, 'text', event.target.value)}
       @keydown=${handleKeyDown}
+      @paste=${handlePaste}
     ></textarea>
     ${renderError(question, 'text')}
   </div>`;

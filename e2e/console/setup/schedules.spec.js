@@ -1,0 +1,32 @@
+import { getButton } from '../../steps/shell';
+import { expect, test } from '../../support/fixtures';
+import { FIRE_CHECK } from './editorSteps';
+import {
+  getField,
+  signInAsAdmin,
+  startSchedule,
+  submitForm,
+} from './setupSteps';
+
+test.beforeEach(async ({ page }) => {
+  await signInAsAdmin(page, { templates: [FIRE_CHECK] });
+  await startSchedule(page, FIRE_CHECK.name);
+});
+
+test('the next due dates follow the form', async ({ page }) => {
+  await getField(page, 'Starts on').fill('2099-01-31');
+
+  await expect(
+    page.getByRole('region', { name: 'Next due dates' }),
+  ).toContainText('Feb 28, 2099');
+});
+
+test('All accounts schedules every account', async ({ page }) => {
+  await getButton(page, 'All accounts').click();
+  await expect(page.locator('#account_ids option:checked')).toHaveCount(2);
+  await submitForm(page, 'Save schedule');
+
+  await expect(page.getByRole('table')).toContainText(
+    'Cedar Park Elementary and 1 more',
+  );
+});
