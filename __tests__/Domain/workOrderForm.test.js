@@ -19,6 +19,12 @@ test('surrounding spaces are not a change', () => {
   expect(getChangesFor({ title: ' Leaking tap ' })).toEqual({});
 });
 
+test('a line break in the title becomes a space', () => {
+  expect(getChangesFor({ title: 'Broken\r\ntap' })).toEqual({
+    title: 'Broken tap',
+  });
+});
+
 test('a cleared due date is a change to null', () => {
   expect(getChangesFor({ dueDate: null })).toEqual({ dueDate: null });
 });

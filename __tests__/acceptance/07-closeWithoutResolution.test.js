@@ -11,7 +11,7 @@ describe('Close without resolution', () => {
     await pressButton('Close work order');
 
     expect(
-      await screen.findByText('Describe what was done before you close it.'),
+      await screen.findByText('Describe what was done.'),
     ).toBeOnTheScreen();
     await pressButton('Cancel');
     expect(await screen.findByText('Open')).toBeOnTheScreen();

@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { createTestSite } from '../../dev/testing/testSite';
-import { renderApp, setConnected } from './renderApp';
-import { fillField, openTab, pressButton, signIn } from './shellSteps';
+import { setConnected } from './renderApp';
+import { fillField, openTab, pressButton, showHome } from './shellSteps';
 
 export const WORK_ORDER_TITLE = 'Leaking tap in the kitchen';
 
@@ -59,12 +58,8 @@ export const closeWorkOrder = async resolution => {
 };
 
 /** Signs the technician in to a new site that has `workOrders`. */
-export const signInWithWorkOrders = async workOrders => {
-  const site = await createTestSite({ workOrders });
-  const platform = renderApp();
-  await signIn(site.getLogin('technician'));
-  return { site, platform };
-};
+export const signInWithWorkOrders = workOrders =>
+  showHome({ workOrders }, 'technician');
 
 /** Shows the detail of a new site's only work order, which has `values`. */
 export const showWorkOrder = async values => {

@@ -108,6 +108,7 @@ test('work order with the longest text', async ({ openPhone }) => {
     ],
   });
   await openWorkOrderList(phone);
+  await getWorkOrderCard(phone, LONG_TITLE).waitFor();
   await captureScreen(phone, 'work-order-list-longest-text');
 
   await getWorkOrderCard(phone, LONG_TITLE).click();

@@ -21,7 +21,7 @@ test('work order list with filters and search', async ({ openPhone }) => {
   await captureScreen(phone, 'work-order-list');
 
   await selectFilter(phone, 'Completed');
-  await phone.getByText('Nothing waiting to sync').waitFor();
+  await phone.getByText('No completed work to sync').waitFor();
   await captureScreen(phone, 'work-order-list-empty-filter');
 
   await search(phone, 'library');

@@ -10,7 +10,7 @@ export const getWorkOrderCard = (page, title) =>
   page.getByRole('button', { name: title });
 
 export const selectFilter = (page, label) =>
-  page.getByRole('tab', { name: new RegExp(`^${label}`) }).click();
+  page.getByRole('tab', { name: new RegExp(`^${label}.* \\d`) }).click();
 
 export const openWorkOrderList = async page => {
   await openTab(page, 'Work Orders');

@@ -37,7 +37,8 @@ export const toWorkOrderFields = ({
   assignee,
   ...otherValues
 }) => ({
-  title: cleanText(title),
+  // The title's input wraps, so pasted text can contain line breaks.
+  title: cleanText(title).replace(/[\r\n]+/g, ' '),
   description: cleanText(description),
   ...otherValues,
   ...toAssigneeFields(assignee),

@@ -18,7 +18,7 @@ test('counts the characters of the resolution', async () => {
 });
 
 test.each([
-  ['only spaces', '   ', 'Describe what was done before you close it.'],
+  ['only spaces', '   ', 'Describe what was done.'],
   [
     '2,001 characters',
     'a'.repeat(2001),

@@ -1,8 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../support/shellSteps';
+import {
+  answerQuestion,
+  EXIT_QUESTION,
+  leaveForm,
+  showDraft,
+  waitUntilSaved,
+} from '../../support/inspectionSteps';
+import { showRejectedWorkOrder } from '../../support/proxiedApp';
+import { fillField, pressButton, waitForHome } from '../../support/shellSteps';
 import {
   addComment,
   closeWorkOrder,
+  openWorkOrder,
   showWorkOrder,
   showWorkOrderOffline,
 } from '../../support/workOrderSteps';
@@ -53,6 +62,31 @@ test('updates when a sync changes the order', async () => {
   await site.editWorkOrder(workOrderId, { priority: 'urgent' });
 
   expect(await screen.findByText('Urgent')).toBeOnTheScreen();
+});
+
+test('Retry uploads an order that the site had refused', async () => {
+  const { proxy } = await showRejectedWorkOrder('Replace the exit sign');
+  await openWorkOrder('Replace the exit sign');
+  proxy.clearRules();
+
+  await pressButton('Retry');
+
+  expect(
+    await screen.findByRole('heading', { name: /^WO-\d+$/ }),
+  ).toBeOnTheScreen();
+});
+
+test('the source inspection link returns to the form that is already open', async () => {
+  await showDraft();
+  await answerQuestion(EXIT_QUESTION.text, 'No');
+  await pressButton('Create work order');
+  await pressButton('Save');
+
+  await pressButton('From inspection');
+
+  await waitUntilSaved();
+  await leaveForm();
+  expect(await waitForHome()).toBeOnTheScreen();
 });
 
 describe('comments', () => {

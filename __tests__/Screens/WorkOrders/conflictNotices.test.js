@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { restartApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/shellSteps';
 import {
@@ -75,14 +75,14 @@ test("Apply mine sends the user's value again", async () => {
   await expectSiteWorkOrder(site, { description: USER_TEXT });
 });
 
-test("Dismiss leaves only the site's value", async () => {
+test("a confirmed Dismiss leaves only the site's value", async () => {
   await createDescriptionConflict();
 
   await pressButton('Dismiss');
+  await pressButton('Discard');
 
-  await waitFor(() =>
-    expect(screen.queryByText(USER_TEXT)).not.toBeOnTheScreen(),
-  );
+  await screen.findByRole('heading', { name: WORK_ORDER_TITLE });
+  expect(screen.queryByText(USER_TEXT)).not.toBeOnTheScreen();
   expect(screen.getByText(SITE_TEXT)).toBeOnTheScreen();
 });
 

@@ -75,7 +75,6 @@ const WorkOrderListScreen = ({ navigation }) => {
         })}
         // When only the filter hides the matches, `empty` offers them in place of "No matches".
         searchText={countsByFilter.all > 0 ? '' : searchText}
-        onClearSearch={() => setSearchText('')}
         hasFloatingButton
       />
       <FloatingButton

@@ -9,7 +9,7 @@ const COUNTER_THRESHOLD_RATIO = 0.8;
 
 const TOO_SHORT_MESSAGES = {
   title: `Enter a title of at least ${TEXT_LIMITS.title.min} characters.`,
-  resolution: 'Describe what was done before you close it.',
+  resolution: 'Describe what was done.',
 };
 
 /** Returns the message for `text` outside TEXT_LIMITS[fieldName], or undefined. */

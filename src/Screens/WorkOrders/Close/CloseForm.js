@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../../Components/Button';
 import FormTextField from '../../../Components/FormTextField';
-import ListRow from '../../../Components/ListRow';
 import Notice from '../../../Components/Notice';
 import Screen from '../../../Components/Screen';
 import Tag from '../../../Components/Tag';
@@ -10,6 +9,7 @@ import UnsavedChangesSheet from '../../../Components/UnsavedChangesSheet';
 import { TEXT_LIMITS } from '../../../Domain/text';
 import { useCloseWorkOrderMutation } from '../../../Store/workOrderEndpoints';
 import { showSuccessToast } from '../../../Utils/toast';
+import IconCard from '../IconCard';
 import { createTextRules } from '../textValidation';
 import useGuardedForm from '../useGuardedForm';
 import FinishedWorkPhotos from './FinishedWorkPhotos';
@@ -52,7 +52,8 @@ const CloseForm = ({ workOrder }) => {
           message="If you continue, your resolution is added as a comment."
         />
       )}
-      <ListRow
+      <IconCard
+        numberOfLines={2}
         icon="build-outline"
         title={workOrder.title}
         subtitle={workOrder.accountName}

@@ -1,5 +1,7 @@
 import Button from '../../../Components/Button';
 import ButtonRow from '../../../Components/ButtonRow';
+import ConfirmSheet from '../../../Components/ConfirmSheet';
+import useSheet from '../../../Hooks/useSheet';
 import {
   useDismissConflictNoticeMutation,
   useReapplyConflictNoticeMutation,
@@ -7,13 +9,20 @@ import {
 import { showSuccessToast } from '../../../Utils/toast';
 import { saveOrReportError } from '../saveOrReportError';
 import ReplacedValue from './ReplacedValue';
-import StatusCard from './StatusCard';
+import IconCard from '../IconCard';
 
 const ConflictNoticeCard = ({
   conflictNotice: { id, replacedValues, canReapply },
 }) => {
   const [dismissConflictNotice] = useDismissConflictNoticeMutation();
   const [reapplyConflictNotice] = useReapplyConflictNoticeMutation();
+  const dismissSheet = useSheet();
+  // The notice holds the only copy of a replaced description.
+  const hasUserText = replacedValues.some(
+    ({ field, userValue }) => field === 'description' && userValue,
+  );
+
+  const dismissNotice = () => saveOrReportError(dismissConflictNotice(id));
 
   const handleReapply = async () => {
     if (await saveOrReportError(reapplyConflictNotice(id))) {
@@ -22,7 +31,7 @@ const ConflictNoticeCard = ({
   };
 
   return (
-    <StatusCard
+    <IconCard
       icon="git-compare-outline"
       tone="warning"
       title="Changed on the site"
@@ -41,13 +50,22 @@ const ConflictNoticeCard = ({
           compact
           variant="secondary"
           title="Dismiss"
-          onPress={() => saveOrReportError(dismissConflictNotice(id))}
+          onPress={hasUserText ? dismissSheet.open : dismissNotice}
         />
         {canReapply && (
           <Button grow compact title="Apply mine" onPress={handleReapply} />
         )}
       </ButtonRow>
-    </StatusCard>
+      <ConfirmSheet
+        destructive
+        title="Discard your description?"
+        message="It isn't saved anywhere else. The site's version stays as it is."
+        confirmTitle="Discard"
+        visible={dismissSheet.visible}
+        onConfirm={dismissNotice}
+        onClose={dismissSheet.close}
+      />
+    </IconCard>
   );
 };
 

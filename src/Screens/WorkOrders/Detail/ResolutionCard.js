@@ -1,11 +1,11 @@
 import Text from '../../../Components/Text';
 import { formatDateTime } from '../../../Utils/formatDate';
-import StatusCard from './StatusCard';
+import IconCard from '../IconCard';
 
 const ResolutionCard = ({
   workOrder: { resolution, completedByName, completedAt },
 }) => (
-  <StatusCard
+  <IconCard
     icon="checkmark-circle-outline"
     tone="success"
     title="Resolution"
@@ -14,7 +14,7 @@ const ResolutionCard = ({
       .join(' · ')}
   >
     <Text selectable>{resolution}</Text>
-  </StatusCard>
+  </IconCard>
 );
 
 export default ResolutionCard;

@@ -39,12 +39,15 @@ const SummaryCard = ({ workOrder }) => {
       <View style={styles.tags}>
         <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
         <Tag {...STATUS_APPEARANCE[workOrder.status]} />
-        <UnsyncedTag record={workOrder} />
-        <Text
-          variant="caption"
-          color="textSecondary"
-          style={styles.createdDate}
-        >{`Created ${formatDayInSentence(workOrder.createdAt)}`}</Text>
+        <View style={styles.trailingLabel}>
+          {workOrder.isPending ? (
+            <UnsyncedTag record={workOrder} />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              Created {formatDayInSentence(workOrder.createdAt)}
+            </Text>
+          )}
+        </View>
       </View>
       <Text role="heading" variant="title" selectable>
         {workOrder.title}
@@ -82,7 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  createdDate: { marginLeft: 'auto' },
+  trailingLabel: { marginLeft: 'auto' },
 });
 
 export default SummaryCard;

@@ -4,7 +4,7 @@ import usePendingAction from '../../../Hooks/usePendingAction';
 import useSyncNow from '../../../Hooks/useSyncNow';
 import { selectIsConnected } from '../../../Store/syncSlice';
 import { describeRecordError } from '../../../Utils/describeError';
-import StatusCard from './StatusCard';
+import IconCard from '../IconCard';
 
 const SyncErrorCard = ({ workOrder }) => {
   const isConnected = useSelector(selectIsConnected);
@@ -13,7 +13,7 @@ const SyncErrorCard = ({ workOrder }) => {
   );
 
   return (
-    <StatusCard
+    <IconCard
       icon="alert-circle-outline"
       tone="error"
       title="Saved on this phone only"
@@ -27,7 +27,7 @@ const SyncErrorCard = ({ workOrder }) => {
         loading={isRetrying}
         onPress={retryUpload}
       />
-    </StatusCard>
+    </IconCard>
   );
 };
 

@@ -1,30 +1,31 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useController } from 'react-hook-form';
-import BottomSheet from '../../../Components/BottomSheet';
-import SelectField from '../../../Components/SelectField';
-import useSheet from '../../../Hooks/useSheet';
 import {
   useGetAccountQuery,
   useSearchAccountsInfiniteQuery,
 } from '../../../Store/accountEndpoints';
 import { formatAccountDetails } from '../../../Utils/formatAccountDetails';
-import OptionSearchList from './OptionSearchList';
+import SearchSelectField from './SearchSelectField';
 
 const ACCOUNT_ICON = 'business-outline';
-const EMPTY_STATE = {
-  icon: ACCOUNT_ICON,
-  title: 'No accounts yet',
-  message: 'Ask your administrator to add one on the site, then sync.',
+
+const ACCOUNT_PICKER = {
+  title: 'Choose an account',
+  placeholder: 'Search accounts',
+  useSearchQuery: useSearchAccountsInfiniteQuery,
+  describeOption: account => ({
+    icon: ACCOUNT_ICON,
+    title: account.name,
+    subtitle: formatAccountDetails(account),
+  }),
+  empty: {
+    icon: ACCOUNT_ICON,
+    title: 'No accounts yet',
+    message: 'Ask your administrator to add one on the site, then sync.',
+  },
 };
 
-const describeAccount = account => ({
-  icon: ACCOUNT_ICON,
-  title: account.name,
-  subtitle: formatAccountDetails(account),
-});
-
 const AccountField = ({ control }) => {
-  const sheet = useSheet();
   const { field, fieldState } = useController({
     control,
     name: 'accountId',
@@ -32,38 +33,18 @@ const AccountField = ({ control }) => {
   });
   const { data: account } = useGetAccountQuery(field.value ?? skipToken);
 
-  const selectAccount = ({ id }) => {
-    field.onChange(id);
-    sheet.close();
-  };
-
   return (
-    <>
-      <SelectField
-        required
-        label="Account"
-        icon={ACCOUNT_ICON}
-        placeholder="Choose an account"
-        value={account?.name}
-        error={fieldState.error?.message}
-        onPress={sheet.open}
-      />
-      <BottomSheet
-        fullHeight
-        title="Choose an account"
-        visible={sheet.visible}
-        onClose={sheet.close}
-      >
-        <OptionSearchList
-          useSearchQuery={useSearchAccountsInfiniteQuery}
-          describeOption={describeAccount}
-          placeholder="Search accounts"
-          empty={EMPTY_STATE}
-          selectedId={field.value}
-          onSelect={selectAccount}
-        />
-      </BottomSheet>
-    </>
+    <SearchSelectField
+      required
+      label="Account"
+      icon={ACCOUNT_ICON}
+      placeholder="Choose an account"
+      picker={ACCOUNT_PICKER}
+      value={account?.name}
+      error={fieldState.error?.message}
+      selectedId={field.value}
+      onSelect={({ id }) => field.onChange(id)}
+    />
   );
 };
 

@@ -20,7 +20,7 @@ const ExistingWorkOrderForm = ({ workOrder }) => {
   const navigation = useNavigation();
   // A download must neither reset the form nor advance the version that the edit is based on.
   const [openedWorkOrder] = useState(workOrder);
-  const [editWorkOrder] = useEditWorkOrderMutation();
+  const [editWorkOrder, { isSuccess: isSaved }] = useEditWorkOrderMutation();
   const initialValues = toFormValues(openedWorkOrder);
   const siteChange = describeSiteChange(initialValues, workOrder);
 
@@ -37,7 +37,8 @@ const ExistingWorkOrderForm = ({ workOrder }) => {
       subtitle={workOrder.number}
       initialValues={initialValues}
       notice={
-        siteChange && (
+        siteChange &&
+        !isSaved && (
           <Notice
             tone="warning"
             icon="git-compare-outline"

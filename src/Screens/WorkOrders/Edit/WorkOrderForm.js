@@ -44,11 +44,13 @@ const WorkOrderForm = ({
         {notice}
         <LimitedTextField
           required
+          multiline
           control={control}
           name="title"
           label="Title"
           placeholder="What needs to be done?"
           enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
         />
         <LimitedTextField
           multiline

@@ -34,12 +34,13 @@ const WorkOrderCard = ({ workOrder, onPress }) => {
       <View style={styles.header}>
         <View style={styles.tags}>
           <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
-          {workOrder.number && (
+          {workOrder.number ? (
             <Text variant="caption" color="textSecondary">
               {workOrder.number}
             </Text>
+          ) : (
+            <UnsyncedTag record={workOrder} />
           )}
-          <UnsyncedTag record={workOrder} />
         </View>
         <Tag {...STATUS_APPEARANCE[workOrder.status]} />
       </View>
@@ -70,6 +71,7 @@ const WorkOrderCard = ({ workOrder, onPress }) => {
         )}
         <AssigneeBadge assignee={getAssignee(workOrder)} />
       </View>
+      {workOrder.number && <UnsyncedTag record={workOrder} />}
       {workOrder.hasConflictNotice && (
         <Tag
           tone="warning"

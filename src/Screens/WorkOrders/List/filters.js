@@ -26,7 +26,7 @@ const EMPTY_STATE_BY_FILTER = {
   },
   completed: {
     icon: 'cloud-done-outline',
-    title: 'Nothing waiting to sync',
+    title: 'No completed work to sync',
     message: 'Work orders that you close stay here until they reach the site.',
   },
   all: {
@@ -47,9 +47,10 @@ export const describeEmptyList = ({
   if (!totalCount) {
     return EMPTY_STATE_BY_FILTER.all;
   }
+  // A filled button would run into the floating button on a small phone.
   const action = {
     title: 'Show all',
-    variant: 'secondary',
+    variant: 'link',
     onPress: onShowAll,
   };
   if (!searchText.trim()) {

@@ -1,18 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../Components/Card';
-import IconTile from '../../../Components/IconTile';
-import Text from '../../../Components/Text';
-import { spacing } from '../../../Theme/tokens';
+import Card from '../../Components/Card';
+import IconTile from '../../Components/IconTile';
+import Text from '../../Components/Text';
+import { spacing } from '../../Theme/tokens';
 
-const StatusCard = ({ icon, tone, title, subtitle, children }) => (
+const IconCard = ({ icon, tone, title, subtitle, numberOfLines, children }) => (
   <Card style={styles.card}>
     <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text role="heading" variant="cardTitle">
+        <Text numberOfLines={numberOfLines} role="heading" variant="cardTitle">
           {title}
         </Text>
         <Text
+          numberOfLines={numberOfLines}
           variant="caption"
           color={tone === 'error' ? 'error' : 'textSecondary'}
         >
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
 });
 
-export default StatusCard;
+export default IconCard;
