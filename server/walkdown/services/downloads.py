@@ -38,6 +38,9 @@ ENTITIES: dict[str, tuple[type[SyncedModel], queries.ItemQuery]] = {
     "previousinspections": (PreviousInspection, queries.PREVIOUS_INSPECTION_QUERY),
 }
 
+# Creating an alias takes longer than running the query, so requests share this one.
+_Successor = aliased(Occurrence)
+
 
 def get_download_page(user: User, entity_name: str, since: str | None) -> dict[str, Any]:
     """Return the page after `since`, with camelCase keys and values that orjson serialises."""
@@ -102,13 +105,12 @@ def _build_full_download_condition(model: type[SyncedModel]) -> ColumnElement[bo
         return or_(WorkOrder.completed_at.is_(None), WorkOrder.completed_at >= history_start)
     if model is Occurrence:
         # The last occurrence before `history_start` is kept: a yearly one may still be overdue.
-        successor = aliased(Occurrence)
-        old_successors = select(successor.id).where(
-            successor.schedule_id == Occurrence.schedule_id,
-            successor.account_id == Occurrence.account_id,
-            successor.due_date > Occurrence.due_date,
-            successor.due_date <= history_start.date(),
-            successor.active,
+        old_successors = select(_Successor.id).where(
+            _Successor.schedule_id == Occurrence.schedule_id,
+            _Successor.account_id == Occurrence.account_id,
+            _Successor.due_date > Occurrence.due_date,
+            _Successor.due_date <= history_start.date(),
+            _Successor.active,
         )
         return Occurrence.active & ~old_successors.exists()
     return true()

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from flask import current_app
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.orm import contains_eager
 from werkzeug.security import check_password_hash, generate_password_hash
 
@@ -17,6 +17,16 @@ from walkdown.services.sign_in_limits import limit_failed_sign_ins
 from walkdown.services.tenants import get_tenant_by_host_name, require_subscription
 
 LOGIN_IDLE_LIFETIME = timedelta(days=90)
+
+# Built once, because every request runs it.
+_ACTIVE_LOGIN_QUERY = (
+    select(Login)
+    .join(Login.user)
+    .join(User.tenant)
+    .options(contains_eager(Login.user).contains_eager(User.tenant))
+    .where(Login.id == bindparam("login_id"), Login.expires_at > bindparam("current_time"))
+    .where(User.active)
+)
 
 
 def hash_password(password: str) -> str:
@@ -79,11 +89,7 @@ def resume_login(tenant_id: UUID, login_id: UUID) -> Login:
     """Return the login that a verified token names, and make its tenant the current one."""
     set_current_tenant_id(tenant_id)
     login = db.session.scalar(
-        select(Login)
-        .join(Login.user)
-        .join(User.tenant)
-        .options(contains_eager(Login.user).contains_eager(User.tenant))
-        .where(Login.id == login_id, Login.expires_at > get_current_time(), User.active)
+        _ACTIVE_LOGIN_QUERY, {"login_id": login_id, "current_time": get_current_time()}
     )
     if login is None:
         raise InvalidTokenError
