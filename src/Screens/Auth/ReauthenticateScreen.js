@@ -3,9 +3,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../Components/Button';
 import Card from '../../Components/Card';
 import ConnectionErrorNotice from '../../Components/ConnectionErrorNotice';
-import DetailField from '../../Components/DetailField';
-import DetailGrid from '../../Components/DetailGrid';
-import Divider from '../../Components/Divider';
 import IconTile from '../../Components/IconTile';
 import Screen from '../../Components/Screen';
 import Text from '../../Components/Text';
@@ -34,6 +31,7 @@ const ReauthenticateScreen = ({ navigation }) => {
     <Screen
       scroll
       title="Session expired"
+      subtitle={profile.hostName}
       back="close"
       showBanner={false}
       footer={
@@ -51,14 +49,10 @@ const ReauthenticateScreen = ({ navigation }) => {
           Enter your password
         </Text>
         <Text color="textSecondary">
-          The site needs it again before you can sync. Your work is saved on
-          this phone and uploads straight after.
+          The site needs the password for{' '}
+          <Text variant="label">{profile.username}</Text> again. Your work is
+          saved on this phone.
         </Text>
-        <Divider />
-        <DetailGrid>
-          <DetailField fitContent label="User name" value={profile.username} />
-          <DetailField fitContent label="Host name" value={profile.hostName} />
-        </DetailGrid>
         <PasswordField control={control} onSubmitEditing={submitForm} />
         {errorCode && <ConnectionErrorNotice errorCode={errorCode} />}
       </Card>
