@@ -1,5 +1,6 @@
 import { getButton } from '../../steps/shell';
 import { expect, test } from '../../support/fixtures';
+import { chooseAccount } from '../consolePage';
 import { FIRE_CHECK } from './editorSteps';
 import {
   getField,
@@ -19,6 +20,15 @@ test('the next due dates follow the form', async ({ page }) => {
   await expect(
     page.getByRole('region', { name: 'Next due dates' }),
   ).toContainText('Feb 28, 2099');
+});
+
+test('Remove all empties the chosen accounts', async ({ page }) => {
+  await chooseAccount(page, 'Lakeview High School', 'Accounts');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Remove all').click();
+
+  await expect(page.locator('#account_ids option:checked')).toHaveCount(0);
 });
 
 test('All accounts schedules every account', async ({ page }) => {

@@ -1,6 +1,7 @@
 import pytest
 
-from walkdown.services.imports.cell_numbers import list_number_readings
+from tests.imports.spreadsheets import read_lines
+from walkdown.services.imports.cell_numbers import has_comma_notation, list_number_readings
 
 
 @pytest.mark.parametrize(
@@ -8,6 +9,7 @@ from walkdown.services.imports.cell_numbers import list_number_readings
     [
         ("2.5", 2.5),
         ("2,5", 2.5),
+        ("2.5E-05", 0.000025),
         (".5", 0.5),
         ("0,125", 0.125),
         ("1.125", 1.125),
@@ -18,14 +20,19 @@ from walkdown.services.imports.cell_numbers import list_number_readings
     ],
 )
 def test_unambiguous_number_has_one_reading(text, expected_number):
-    assert list_number_readings(text, delimiter=",") == [expected_number]
+    assert list_number_readings(text) == [expected_number]
 
 
-@pytest.mark.parametrize(("text", "delimiter"), [("1,500", ","), ("1.500", ";")])
-def test_separator_before_three_digits_is_ambiguous(text, delimiter):
-    assert list_number_readings(text, delimiter) == [1.5, 1500]
+@pytest.mark.parametrize(("text", "is_comma_locale"), [("1,500", False), ("1.500", True)])
+def test_separator_before_three_digits_is_ambiguous(text, is_comma_locale):
+    assert list_number_readings(text, is_comma_locale=is_comma_locale) == [1.5, 1500]
+
+
+@pytest.mark.parametrize("line", ["Min;Max", "1.200\t2.500,5"])
+def test_semicolons_or_a_decimal_comma_show_comma_notation(line):
+    assert has_comma_notation(read_lines(line))
 
 
 @pytest.mark.parametrize("text", ["NaN", "inf", "about 2", "+", ".", "1,2,3", "9" * 400])
 def test_other_text_has_no_reading(text):
-    assert list_number_readings(text, delimiter=",") == []
+    assert list_number_readings(text) == []

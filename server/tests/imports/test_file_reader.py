@@ -52,6 +52,7 @@ def test_other_encoding_asks_for_utf8():
         (0.1 + 0.2, "0.3"),
         (123456789012, "123456789012"),
         (True, "TRUE"),
+        ("Hill_x000D_\nRoad", "Hill Road"),
     ],
 )
 def test_workbook_value_reads_as_displayed(value, expected_text):

@@ -13,7 +13,9 @@ from walkdown.models import Template, TemplateVersion
 from walkdown.models.base import get_current_time
 from walkdown.schemas.template_content import TemplateContentSchema
 from walkdown.services.changes import commit_changes
+from walkdown.services.occurrences import generate_occurrences
 from walkdown.services.records import find_locked_record
+from walkdown.services.setup_lock import lock_site_setup
 
 
 def validate_template_content(content: Mapping[str, Any]) -> dict[str, Any]:
@@ -47,6 +49,8 @@ def publish_template(content: Mapping[str, Any], template_id: UUID | None = None
 
 
 def set_template_active(template: Template, active: bool) -> None:
+    """Also withdraw or restore the template's scheduled inspections, and commit."""
+    lock_site_setup()
     template.active = active
     template.updated_at = get_current_time()
-    commit_changes()
+    generate_occurrences()

@@ -7,7 +7,6 @@ from walkdown.console.access import get_user
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.models import Template
 from walkdown.services import setup_lists
-from walkdown.services.occurrences import generate_occurrences
 from walkdown.services.records import get_record
 from walkdown.services.template_drafts import create_draft_copy, get_editable_template
 from walkdown.services.templates import set_template_active
@@ -34,6 +33,5 @@ def duplicate_template(template_id: UUID) -> ResponseReturnValue:
 def change_status(template_id: UUID, active: bool) -> ResponseReturnValue:
     template = get_record(Template, template_id)
     set_template_active(template, active)
-    generate_occurrences()
     flash(f"{'Reactivated' if active else 'Deactivated'} {template.name}.")
     return redirect(url_for(".list_templates"))

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-from walkdown.services.imports.cell_numbers import list_number_readings
+from walkdown.services.imports.cell_numbers import has_comma_notation, list_number_readings
 from walkdown.services.imports.columns import ColumnMapping
 from walkdown.services.imports.sheets import Sheet
 
@@ -26,7 +26,7 @@ class Record:
 
     row_number: int
     cells: dict[str, str]
-    delimiter: str | None
+    is_comma_locale: bool
 
     def get_text(self, key: str) -> str:
         text = self.cells.get(key, "")
@@ -56,7 +56,7 @@ class Record:
         text = self.get_optional_text(key)
         if text is None:
             return default
-        readings = list_number_readings(text, self.delimiter)
+        readings = list_number_readings(text, is_comma_locale=self.is_comma_locale)
         if not readings:
             raise CellError(f"{label} is “{text}”. Use a plain number, such as -18 or 2.5.")
         if len(readings) > 1:
@@ -95,6 +95,7 @@ def parse_rows(
 ) -> ParsedRows[Row]:
     """Parse the rows below the header. `parse_record` returns None to skip a row."""
     headers = sheet.rows.get(mapping.header_row_number, [])
+    is_comma_locale = has_comma_notation(sheet)
     parsed: ParsedRows[Row] = ParsedRows({}, [])
     for row_number, cells in sheet.rows.items():
         # Printed reports repeat the header on each page.
@@ -104,7 +105,7 @@ def parse_rows(
             key: cells[index] if index < len(cells) else ""
             for key, index in mapping.column_indexes.items()
         }
-        record = Record(row_number, mapped_cells, sheet.delimiter)
+        record = Record(row_number, mapped_cells, is_comma_locale)
         try:
             if sheet.delimiter and headers and any(cells[len(headers) :]):
                 raise CellError(

@@ -9,8 +9,8 @@ MAX_FILE_MEGABYTES = 5
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
 
-# Control characters other than whitespace, the zero-width space and the byte order mark.
-INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\u200b\ufeff]")
+# Non-whitespace control characters, lone surrogates, the zero-width space and the byte order mark.
+INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\ufeff]")
 
 
 class UnreadableFileError(Exception):

@@ -11,6 +11,7 @@ from xml.etree.ElementTree import ParseError
 
 from openpyxl import load_workbook
 from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
+from openpyxl.utils.escape import unescape
 
 from walkdown.services.imports.sheets import (
     MAX_COLUMN_COUNT,
@@ -32,7 +33,9 @@ DAMAGED_WORKBOOK_ERRORS = (
     zlib.error,
     ParseError,
     LookupError,
+    EOFError,
     OSError,
+    RuntimeError,
     TypeError,
     ValueError,
 )
@@ -86,4 +89,5 @@ def _format_cell(cell: ReadOnlyCell | EmptyCell) -> str:
         return digits
     if isinstance(value, datetime):
         return value.date().isoformat()
-    return str(value)
+    # Excel stores a control character as an escape, such as _x000D_ for a carriage return.
+    return unescape(str(value))

@@ -52,4 +52,7 @@ form.querySelectorAll('[data-accounts-url]').forEach(button => {
     addAccounts(button.dataset.accountsUrl),
   );
 });
+document
+  .getElementById('remove-accounts')
+  .addEventListener('click', () => form.elements.account_ids.tomselect.clear());
 refreshDueDates();

@@ -11,7 +11,7 @@
   place-items: center;
   width: 32px;
   height: 32px;
-  margin-right: 5px;
+  margin-right: 11px;
   border-radius: 8px;
   background: var(--color-primary-container);
   color: var(--color-primary);
@@ -30,13 +30,13 @@
 }
 
 .section-footer {
-  padding: 8px 12px 8px 62px;
+  padding: 8px 12px 8px 68px;
   border-top: 1px solid var(--color-border);
 }
 
 .question {
   display: grid;
-  grid-template-columns: 76px minmax(0, 1fr);
+  grid-template-columns: 82px minmax(0, 1fr);
   align-items: start;
   border-top: 1px solid var(--color-border);
 }

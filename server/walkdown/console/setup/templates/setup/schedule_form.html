@@ -18,11 +18,12 @@
     {{ forms.field(form.template_id) }}
     <div class="field">
       {{ forms.field(form.account_ids) }}
-      <div class="row account-sets" role="group" aria-label="Add several at once">
+      <div class="row account-sets" role="group" aria-label="Choose several at once">
         {{ add_accounts_button("All accounts") }}
         {% for summary in group_summaries if summary.account_count %}
           {{ add_accounts_button("%s (%s)"|format(summary.group.name|truncate(30), summary.account_count|number), summary.group.id) }}
         {% endfor %}
+        {{ ui.button("Remove all", "ghost", type="button", small=True, attributes={"id": "remove-accounts"}) }}
       </div>
       <p class="field-error" id="account-sets-error" role="alert" hidden></p>
     </div>
