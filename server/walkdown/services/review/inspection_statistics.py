@@ -5,8 +5,7 @@ from typing import Literal, NamedTuple
 from uuid import UUID
 
 from dateutil.rrule import DAILY, MONTHLY, WEEKLY, rrule
-from sqlalchemy import ColumnElement, Date, Double, Numeric, cast, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import ColumnElement, Date, Double, Numeric, Text, cast, func, select
 
 from walkdown.domain.periods import Period
 from walkdown.extensions import db
@@ -90,15 +89,15 @@ def list_lowest_scoring_accounts(period: Period, account_id: UUID | None) -> lis
 def list_most_failed_questions(period: Period, account_id: UUID | None) -> list[FailedQuestion]:
     """Rank questions by id, which is the same in every version of their template."""
     failed_count = func.count().filter(Answer.is_failed)
-    texts_by_newest_version = func.array_agg(
-        aggregate_order_by(Answer.question_text, Inspection.template_version.desc())
-    ).filter(Answer.is_failed)
+    # An aggregate with ORDER BY would make PostgreSQL sort every answer of the period.
+    texts_by_version = func.jsonb_object_agg(Inspection.template_version, Answer.question_text)
+    newest_version = cast(func.max(Inspection.template_version).filter(Answer.is_failed), Text)
     statement = (
         select(
             Template.id,
             Template.name,
             Answer.question_id,
-            texts_by_newest_version[1],
+            func.jsonb_extract_path_text(texts_by_version.filter(Answer.is_failed), newest_version),
             failed_count,
             func.count(),
         )
