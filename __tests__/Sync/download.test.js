@@ -58,6 +58,12 @@ const serveGeneratedPages = ({ pageCount, pageSize }) => {
   }
 };
 
+test('the first download creates the index of the work order list', async () => {
+  const indexes = await phone.database.getAll('PRAGMA index_list(workOrders)');
+
+  expect(indexes.map(index => index.name)).toContain('workOrdersForList');
+});
+
 test('a later download brings only what changed', async () => {
   await site.createWorkOrder({});
 

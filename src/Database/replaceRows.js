@@ -1,17 +1,29 @@
 const MAX_PARAMETER_COUNT = 32766;
 
-const listValues = (rows, columns) => {
+const listValues = (rows, valueGetters) => {
   const values = [];
   for (const row of rows) {
-    for (const column of columns) {
-      values.push(row[column]);
+    for (const getValue of valueGetters) {
+      values.push(getValue(row));
     }
   }
   return values;
 };
 
-/** Inserts or replaces `rows` with as few statements as SQLite's parameter limit allows. */
-export const replaceRows = async (database, table, columns, rows) => {
+/**
+ * Inserts or replaces `rows` with as few statements as SQLite's parameter limit allows.
+ * A column takes the row's property of that name, or the result of its function in `derivedColumns`.
+ */
+export const replaceRows = async (
+  database,
+  table,
+  columns,
+  rows,
+  derivedColumns = {},
+) => {
+  const valueGetters = columns.map(
+    column => derivedColumns[column] ?? (row => row[column]),
+  );
   const batchSize = Math.floor(MAX_PARAMETER_COUNT / columns.length);
   const rowPlaceholder = `(${columns.map(() => '?').join()})`;
 
@@ -20,7 +32,7 @@ export const replaceRows = async (database, table, columns, rows) => {
     await database.run(
       `INSERT OR REPLACE INTO ${table} (${columns.join()})
        VALUES ${batch.map(() => rowPlaceholder).join()}`,
-      listValues(batch, columns),
+      listValues(batch, valueGetters),
     );
   }
 };

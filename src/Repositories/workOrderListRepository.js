@@ -45,6 +45,17 @@ const selectSummaries = async (database, clauses, parameters) => {
   return rows.map(parseSummary);
 };
 
+/**
+ * Creates the covering index of lists and counts, unless it exists. Building it once, after the
+ * first download, is faster than inserting every page into it in random order.
+ */
+export const createListIndex = database =>
+  database.run(
+    `CREATE INDEX IF NOT EXISTS workOrdersForList ON workOrders (
+       sortKey, status, assigneeResourceId, assigneeGroupId, accountId, searchText
+     )`,
+  );
+
 export const listWorkOrders = (
   database,
   { filter, searchText = '', limit, offset = 0 },

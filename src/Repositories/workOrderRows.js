@@ -38,14 +38,13 @@ const WORK_ORDER_ID_COLUMN_BY_TABLE = {
   workOrders: 'id',
 };
 
-const addDerivedColumns = row => ({
-  ...row,
-  sortKey: buildSortKey(row),
-  searchText: normalizeSearchText(`${row.title} ${row.number ?? ''}`),
-});
+const DERIVED_COLUMNS = {
+  sortKey: buildSortKey,
+  searchText: row => normalizeSearchText(`${row.title} ${row.number ?? ''}`),
+};
 
 export const writeWorkOrderRows = (database, rows) =>
-  replaceRows(database, 'workOrders', COLUMNS, rows.map(addDerivedColumns));
+  replaceRows(database, 'workOrders', COLUMNS, rows, DERIVED_COLUMNS);
 
 export const findWorkOrderRow = (database, workOrderId) =>
   database.getFirst('SELECT * FROM workOrders WHERE id = ?', [workOrderId]);

@@ -18,6 +18,7 @@ import {
   removeStaleWorkOrders,
   storeWorkOrders,
 } from '../Repositories/workOrderDownloadRepository';
+import { createListIndex } from '../Repositories/workOrderListRepository';
 import { settleAll } from './settleAll';
 
 const defineEntity = (name, storeItems, removeStaleRows) => ({
@@ -28,7 +29,10 @@ const defineEntity = (name, storeItems, removeStaleRows) => ({
 });
 
 const ENTITIES = [
-  defineEntity('workOrders', storeWorkOrders, removeStaleWorkOrders),
+  {
+    ...defineEntity('workOrders', storeWorkOrders, removeStaleWorkOrders),
+    createIndex: createListIndex,
+  },
   defineEntity('templates', storeTemplates, deactivateStaleRows),
   defineEntity('groups', storeGroups, deactivateStaleRows),
   defineEntity('resources', storeResources, deactivateStaleRows),
@@ -55,6 +59,9 @@ const storePage = (database, entity, page) =>
     }
     if (shouldRemoveStaleRows) {
       await entity.removeStaleRows(transaction, entity.name);
+    }
+    if (!page.hasMore) {
+      await entity.createIndex?.(transaction);
     }
     if (page.nextCursor !== cursor || shouldRemoveStaleRows) {
       await saveCursorState(transaction, entity.name, {

@@ -150,9 +150,7 @@ const WORK_ORDER_TABLES = `
     resolution TEXT,
     siteComments TEXT NOT NULL -- JSON
   );
-  CREATE INDEX workOrdersForList ON workOrders (
-    sortKey, status, assigneeResourceId, assigneeGroupId, accountId, searchText
-  );
+  -- createListIndex adds the index of the list after the first download.
   CREATE INDEX workOrdersBySourceInspection ON workOrders (sourceInspectionId)
     WHERE sourceInspectionId IS NOT NULL;
   CREATE INDEX workOrdersBySourceTemplate ON workOrders (sourceTemplateId, accountId)
