@@ -105,3 +105,16 @@ def test_upload_does_not_wait_for_a_blocked_emit(api_client, account, monkeypatc
     has_responded.set()
 
     assert wait_until(lambda: wait_results) == [True]
+
+
+def test_sign_out_closes_the_socket_of_that_login_only(
+    connect_socket, client, session, monkeypatch
+):
+    monkeypatch.setattr("walkdown.api.sockets.LOGIN_CHECK_INTERVAL_SECONDS", 0.05)
+    other_socket = connect_socket(auth={"token": sign_in(client).json["accessToken"]})
+    socket = connect_socket(auth={"token": session["accessToken"]})
+
+    client.post("/auth/logout", json=session)
+
+    assert wait_until(lambda: not socket.is_connected())
+    assert other_socket.is_connected()

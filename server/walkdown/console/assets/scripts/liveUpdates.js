@@ -15,6 +15,10 @@ export const watchChanges = ({ refresh, onStatusChange }) => {
 
   const requestRefresh = async () => {
     isStale = true;
+    // The client does not reconnect by itself after the server ends or refuses a connection.
+    if (!socket.active) {
+      socket.connect();
+    }
     if (isRefreshing) {
       return;
     }
