@@ -1,6 +1,7 @@
 """Values as the console, reports and exports show them."""
 
 from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from walkdown.domain.enums import WorkOrderStatus
 
@@ -19,6 +20,18 @@ def format_day(day: date, include_year: bool = True) -> str:
 
 def format_time(local_time: datetime) -> str:
     return f"{local_time:%I:%M %p}".removeprefix("0")
+
+
+def format_instant(instant: datetime, zone_info: ZoneInfo) -> str:
+    """Include the year and the time zone, for text that is read outside the console."""
+    local_time = instant.astimezone(zone_info)
+    return f"{format_day(local_time)} at {format_time(local_time)} {local_time:%Z}"
+
+
+def truncate_text(text: str, max_length: int, ellipsis: str = "…") -> str:
+    if len(text) <= max_length:
+        return text
+    return text[: max_length - len(ellipsis)].rstrip() + ellipsis
 
 
 def format_count(count: int, singular: str, plural: str | None = None) -> str:

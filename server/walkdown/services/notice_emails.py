@@ -48,7 +48,7 @@ def _build_inspection_email(
         details=[
             ("Account", inspection.account.name),
             ("Inspected by", notice.completed_by_name),
-            ("Completed", _format_completion_time(tenant, notice)),
+            ("Completed", formatting.format_instant(notice.completed_at, tenant.zone_info)),
         ],
         record_url=f"{build_site_url(tenant)}/console/inspections/{inspection.id}",
     )
@@ -75,7 +75,7 @@ def _build_work_order_email(
             ("Work order", work_order.display_number),
             ("Account", work_order.account.name),
             ("Closed by", notice.completed_by_name),
-            ("Closed", _format_completion_time(tenant, notice)),
+            ("Closed", formatting.format_instant(notice.completed_at, tenant.zone_info)),
         ],
         record_url=f"{build_site_url(tenant)}/console/work-orders/{work_order.id}",
     )
@@ -110,9 +110,3 @@ def _render_email(
 
 def _get_content_id(photo: Photo) -> str:
     return f"{photo.id}@walkdown"
-
-
-def _format_completion_time(tenant: Tenant, notice: CompletionNotice) -> str:
-    local_time = notice.completed_at.astimezone(tenant.zone_info)
-    day_text = formatting.format_day(local_time)
-    return f"{day_text} at {formatting.format_time(local_time)} {local_time.tzname()}"

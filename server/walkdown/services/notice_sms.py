@@ -2,7 +2,7 @@
 
 import re
 
-from walkdown.domain.formatting import format_score
+from walkdown.domain.formatting import format_score, truncate_text
 from walkdown.mail import SiteMessage
 from walkdown.models import CompletionNotice, Inspection, InterestedParty, Tenant
 
@@ -25,13 +25,13 @@ def build_notice_sms(tenant: Tenant, notice: CompletionNotice) -> SiteMessage:
         outcome = f": closed {attribution}."
     else:
         raise ValueError(f"Notice {notice.id} has neither inspection_id nor work_order_id")
-    text = _truncate_text(title, MAX_SMS_LENGTH - len(outcome)) + outcome
+    text = _format_line(title, MAX_SMS_LENGTH - len(outcome)) + outcome
     return _build_sms(tenant, notice.address, text)
 
 
 def build_test_sms(tenant: Tenant, party: InterestedParty) -> SiteMessage:
     text = f"Test message from Walkdown. This number gets completion notices from {tenant.name}."
-    return _build_sms(tenant, party.address, _truncate_text(text, MAX_SMS_LENGTH))
+    return _build_sms(tenant, party.address, _format_line(text, MAX_SMS_LENGTH))
 
 
 def _build_sms(tenant: Tenant, phone_number: str, text: str) -> SiteMessage:
@@ -47,8 +47,8 @@ def _build_sms(tenant: Tenant, phone_number: str, text: str) -> SiteMessage:
 
 def _format_attribution(account_name: str, person_name: str) -> str:
     return (
-        f"at {_truncate_text(account_name, MAX_ACCOUNT_NAME_LENGTH)}"
-        f" by {_truncate_text(person_name, MAX_PERSON_NAME_LENGTH)}"
+        f"at {_format_line(account_name, MAX_ACCOUNT_NAME_LENGTH)}"
+        f" by {_format_line(person_name, MAX_PERSON_NAME_LENGTH)}"
     )
 
 
@@ -56,8 +56,5 @@ def _format_inspection_result(inspection: Inspection) -> str:
     return f"{format_score(inspection.score_percent)}, {inspection.failed_answer_count} failed"
 
 
-def _truncate_text(text: str, max_length: int) -> str:
-    line = " ".join(text.split())
-    if len(line) <= max_length:
-        return line
-    return line[: max_length - len(ELLIPSIS)].rstrip() + ELLIPSIS
+def _format_line(text: str, max_length: int) -> str:
+    return truncate_text(" ".join(text.split()), max_length, ELLIPSIS)

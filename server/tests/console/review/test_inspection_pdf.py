@@ -16,7 +16,13 @@ from tests.factories import (
 from tests.payloads import build_jpeg
 from walkdown.domain import limits
 from walkdown.domain.enums import PhotoOwnerType
-from walkdown.services.inspection_pdf import MAX_PDF_BYTES, photos, render_inspection_pdf
+from walkdown.services.inspection_pdf import (
+    MAX_PDF_BYTES,
+    photos,
+    render_inspection_pdf,
+    text_budget,
+    theme,
+)
 from walkdown.services.inspection_reports import load_inspection_report
 
 
@@ -120,3 +126,31 @@ def test_photos_beyond_the_budget_are_counted_in_the_text(tenant, monkeypatch):
     inspection = create_inspection(values=[create_photo_answer(2, build_jpeg())])
 
     assert "2 photos not included" in extract_text(render_pdf(tenant, inspection))
+
+
+def test_text_beyond_the_budget_is_truncated_and_the_answer_is_kept(tenant, monkeypatch):
+    monkeypatch.setattr(text_budget, "TEXT_BUDGET_BYTES", 200)
+    inspection = create_inspection(values=[{"value": False, "note": "dark " * 400}])
+
+    text = extract_text(render_pdf(tenant, inspection))
+
+    assert re.search(r"Long text is shortened .* No · Failed Note: (dark ){24}dark…", text)
+
+
+def test_pdf_over_the_size_limit_omits_its_photos(tenant, monkeypatch):
+    max_bytes = 60_000
+    monkeypatch.setattr("walkdown.services.inspection_pdf.MAX_PDF_BYTES", max_bytes)
+    inspection = create_inspection(values=[create_photo_answer(1, build_noisy_jpeg())])
+
+    pdf = render_pdf(tenant, inspection)
+
+    assert len(pdf) <= max_bytes
+    assert "1 photo not included" in extract_text(pdf)
+
+
+@pytest.mark.parametrize("note", ["检查", "チェック", "점검"])
+def test_cjk_text_embeds_its_font(tenant, note):
+    pdf = render_pdf(tenant, create_inspection(values=[{"value": True, "note": note}]))
+
+    # A subset's name has a prefix that ends with a plus sign.
+    assert f"+{theme.CJK_FONT}".encode() in pdf

@@ -6,6 +6,7 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate
 
+from walkdown.domain.formatting import truncate_text
 from walkdown.services.inspection_pdf import theme
 from walkdown.services.inspection_pdf.elements import build_cell_text
 from walkdown.services.inspection_reports import InspectionReport
@@ -36,9 +37,7 @@ def draw_header_and_footer(
 
 
 def _draw_line(canvas: Canvas, text: str, style: ParagraphStyle, center_y: float) -> None:
-    if len(text) > MAX_LINE_LENGTH:
-        text = f"{text[:MAX_LINE_LENGTH]}…"
-    paragraph = build_cell_text(text, style)
+    paragraph = build_cell_text(truncate_text(text, MAX_LINE_LENGTH), style)
     _, height = paragraph.wrapOn(canvas, theme.CONTENT_WIDTH, theme.HEADER_HEIGHT)
     paragraph.drawOn(canvas, theme.MARGIN, center_y - height / 2)
 

@@ -1,20 +1,21 @@
 """The start of the PDF: what was inspected, the score and the failed answers."""
 
-from datetime import datetime
-
 from reportlab.platypus import Flowable, Spacer
 
-from walkdown.domain.formatting import format_day, format_score, format_time, get_score_tone
+from walkdown.domain.formatting import format_instant, format_score, get_score_tone
 from walkdown.services.inspection_pdf import theme
 from walkdown.services.inspection_pdf.answers import build_heading, build_question_row
 from walkdown.services.inspection_pdf.elements import build_cell_text, build_row, build_tag
 from walkdown.services.inspection_reports import InspectionReport
 
 SCORE_WIDTH = 136
+TRUNCATION_TEXT = "Long text is shortened in this file. The console has all of it."
 
 
-def build_summary(report: InspectionReport) -> list[Flowable]:
+def build_summary(report: InspectionReport, is_truncated: bool) -> list[Flowable]:
     flowables = [_build_title_row(report), Spacer(0, 8), _build_fact_row(report), Spacer(0, 6)]
+    if is_truncated:
+        flowables.append(build_cell_text(TRUNCATION_TEXT, theme.CAPTION))
     if failed_items := report.failed_items:
         count_text = f"{len(failed_items)} of {len(report.items)}"
         flowables += build_heading("Failed answers", count_text, "error")
@@ -41,17 +42,12 @@ def _build_fact_row(report: InspectionReport) -> Flowable:
     inspection = report.inspection
     facts = {
         "Inspector": inspection.inspector.display_name,
-        "Started": _format_instant(report, inspection.started_at),
-        "Completed": _format_instant(report, inspection.completed_at),
+        "Started": format_instant(inspection.started_at, report.tenant.zone_info),
+        "Completed": format_instant(inspection.completed_at, report.tenant.zone_info),
         "Template": f"Version {inspection.template_version}",
     }
     cells = [
         [build_cell_text(label, theme.CAPTION), build_cell_text(value, theme.STRONG)]
         for label, value in facts.items()
     ]
-    return build_row(cells, ["*", 156, 156, 64])
-
-
-def _format_instant(report: InspectionReport, instant: datetime) -> str:
-    local_time = instant.astimezone(report.tenant.zone_info)
-    return f"{format_day(local_time)}, {format_time(local_time)} {local_time:%Z}"
+    return build_row(cells, ["*", 166, 166, 60])

@@ -6,7 +6,6 @@ from pathlib import Path
 from reportlab.lib.colors import HexColor
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.cidfonts import UnicodeCIDFont
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
@@ -37,10 +36,8 @@ TONE_CONTAINER_COLORS = {
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = "Inter-Regular"
 SEMIBOLD_FONT = "Inter-SemiBold"
-# Standard PDF fonts, which the reader's viewer supplies.
-CHINESE_FONT = "STSong-Light"
-JAPANESE_FONT = "HeiseiKakuGo-W5"
-KOREAN_FONT = "HYGothic-Medium"
+# Chinese, Japanese and Korean. The file is large, so it is loaded only when a text needs it.
+CJK_FONT = "WenQuanYiMicroHei"
 
 BODY = ParagraphStyle(
     "body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=HexColor("#121A26")
@@ -52,13 +49,9 @@ TITLE = STRONG.clone("title", fontSize=21, leading=26)
 
 
 @cache
-def load_embedded_font(font_name: str) -> TTFont:
-    return TTFont(font_name, FONT_DIRECTORY / f"{font_name}.ttf")
-
-
-@cache
-def register_fonts() -> None:
-    for font_name in (REGULAR_FONT, SEMIBOLD_FONT):
-        registerFont(load_embedded_font(font_name))
-    for font_name in (CHINESE_FONT, JAPANESE_FONT, KOREAN_FONT):
-        registerFont(UnicodeCIDFont(font_name))
+def load_font(font_name: str) -> TTFont:
+    """Read the font and register it with ReportLab, which embeds only the glyphs in use."""
+    [path] = FONT_DIRECTORY.glob(f"{font_name}.tt[cf]")
+    font = TTFont(font_name, path)
+    registerFont(font)
+    return font
