@@ -87,6 +87,10 @@ def test_metadata_is_removed(api_client):
     assert b"private" not in upload_and_download(api_client, jpeg)
 
 
+def test_large_photo_is_scaled_to_a_long_edge_of_1600(api_client):
+    assert get_image_size(upload_and_download(api_client, build_jpeg(1500, 2000))) == (1200, 1600)
+
+
 def test_thumbnail_has_a_long_edge_of_400(api_client):
     thumbnail = upload_and_download(api_client, build_jpeg(1600, 1200), "?size=thumbnail")
 

@@ -7,12 +7,8 @@ from walkdown.api.blueprint import ApiBlueprint, describe_request_body
 from walkdown.api.tokens import get_current_login, require_access_token
 from walkdown.domain.limits import MAX_PHOTO_BYTES
 from walkdown.domain.photos import PHOTO_URL_PREFIX
-from walkdown.errors import NotFoundError
-from walkdown.models import Photo
 from walkdown.schemas.photos import PhotoQuerySchema, PhotoUploadResultSchema, PhotoUploadSchema
-from walkdown.services.photo_files import get_photo_path
-from walkdown.services.photos import store_photo
-from walkdown.services.records import get_record
+from walkdown.services.photos import get_stored_photo_path, store_photo
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
@@ -53,9 +49,6 @@ def upload_photo() -> dict[str, Any]:
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
 def download_photo(photo_id: UUID, size: str | None = None) -> Response:
     """Download a photo or its thumbnail."""
-    path = get_photo_path(get_record(Photo, photo_id), is_thumbnail=size == "thumbnail")
-    if not path.is_file():
-        raise NotFoundError("The photo's file is missing from the site.")
-    response = send_file(path)
+    response = send_file(get_stored_photo_path(photo_id, is_thumbnail=size == "thumbnail"))
     response.cache_control.private = True
     return response

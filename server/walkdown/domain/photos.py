@@ -15,6 +15,7 @@ from walkdown.errors import PayloadTooLargeError, PhotoLimitReachedError, PhotoU
 PHOTO_URL_PREFIX = "/photos/"
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 80
+MAX_EDGE = 1600
 THUMBNAIL_EDGE = 400
 MAX_PHOTO_COUNTS = {
     PhotoOwnerType.ANSWER: limits.MAX_PHOTOS_PER_ANSWER,
@@ -35,17 +36,18 @@ class ProcessedPhoto:
 
 
 def process_photo(file: IO[bytes]) -> ProcessedPhoto:
-    """Decode all of `file`, apply its orientation, and encode it again without metadata."""
+    """Decode all of `file`, orient and scale it, and encode it again without metadata."""
     if file.seek(0, os.SEEK_END) > limits.MAX_PHOTO_BYTES:
         raise PayloadTooLargeError(TOO_LARGE_MESSAGE)
     try:
-        image = _load_image(file)
+        image = _scale_down(_load_image(file), MAX_EDGE)
         jpeg = _encode_jpeg(image)
     except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
         raise PayloadTooLargeError(TOO_LARGE_MESSAGE) from error
     except (OSError, ValueError, SyntaxError) as error:
         raise PhotoUnreadableError from error
-    return ProcessedPhoto(jpeg, _encode_jpeg(_create_thumbnail(image)), image.width, image.height)
+    thumbnail_jpeg = _encode_jpeg(_scale_down(image, THUMBNAIL_EDGE))
+    return ProcessedPhoto(jpeg, thumbnail_jpeg, image.width, image.height)
 
 
 def validate_photo_count(owner_type: PhotoOwnerType, photo_count: int) -> None:
@@ -68,9 +70,11 @@ def _load_image(file: IO[bytes]) -> Image.Image:
     return image
 
 
-def _create_thumbnail(image: Image.Image) -> Image.Image:
+def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:
+    scale = max_edge / max(image.size)
+    if scale >= 1:
+        return image
     # `Image.thumbnail` rounds the short edge of a very narrow image to 0.
-    scale = min(1, THUMBNAIL_EDGE / max(image.size))
     width, height = (max(1, round(edge * scale)) for edge in image.size)
     return image.resize((width, height), reducing_gap=2)
 

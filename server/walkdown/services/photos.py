@@ -1,6 +1,7 @@
-"""Photo uploads."""
+"""Photo uploads and downloads."""
 
 from datetime import datetime
+from pathlib import Path
 from typing import IO
 from uuid import UUID
 
@@ -9,13 +10,14 @@ from sqlalchemy import func, select
 from walkdown.domain.enums import PhotoOwnerType
 from walkdown.domain.phone_time import resolve_phone_time
 from walkdown.domain.photos import process_photo, validate_photo_count
+from walkdown.errors import NotFoundError
 from walkdown.extensions import db
 from walkdown.models import Photo, User
 from walkdown.models.base import get_current_time
 from walkdown.services.changes import commit_changes
 from walkdown.services.completion_notices import release_notices_waiting_for_photo
-from walkdown.services.photo_files import write_photo_files
-from walkdown.services.records import find_locked_record, lock_record_id
+from walkdown.services.photo_files import get_photo_path, write_photo_files
+from walkdown.services.records import find_locked_record, get_record, lock_record_id
 from walkdown.services.work_order_revisions import mark_work_order_changed
 
 
@@ -55,6 +57,13 @@ def store_photo(
         commit_changes()
     else:
         db.session.commit()
+
+
+def get_stored_photo_path(photo_id: UUID, is_thumbnail: bool) -> Path:
+    path = get_photo_path(get_record(Photo, photo_id), is_thumbnail)
+    if not path.is_file():
+        raise NotFoundError("The photo's file is missing from the site.")
+    return path
 
 
 def _count_photos(owner_type: PhotoOwnerType, owner_id: UUID) -> int:

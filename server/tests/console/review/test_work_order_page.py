@@ -3,9 +3,16 @@ from io import BytesIO
 import pytest
 
 from tests.console.pages import get_card_text, get_text, list_field_errors, list_texts, parse_page
-from tests.factories import create_group, create_resource, create_tenant, create_work_order
+from tests.factories import (
+    create_group,
+    create_photo,
+    create_resource,
+    create_tenant,
+    create_work_order,
+)
 from tests.payloads import build_jpeg, build_mutation_payload, build_photo_form
 from walkdown.domain.enums import WorkOrderStatus
+from walkdown.services.photo_files import get_photo_path
 
 
 def open_page(client, work_order):
@@ -58,6 +65,14 @@ def test_stale_assignment_is_refused(supervisor_client, api_client, work_order):
     assert work_order.assignee_group_id is None
 
 
+def test_assignment_with_an_invalid_version_is_refused(supervisor_client, work_order):
+    fields = {"base_version": "x", "assignee": f"group:{create_group().id}"}
+
+    response = submit_action(supervisor_client, work_order, "/assign", **fields)
+
+    assert (response.status_code, work_order.assignee_group_id) == (200, None)
+
+
 def test_reopen_makes_a_closed_work_order_open(supervisor_client):
     work_order = create_work_order(status=WorkOrderStatus.COMPLETED)
 
@@ -105,6 +120,21 @@ def test_several_photos_are_added_at_once(supervisor_client, work_order):
     submit_action(supervisor_client, work_order, "/photos", photos=files)
 
     assert len(work_order.photos) == 2
+
+
+def test_resubmitted_photo_is_stored_once(supervisor_client, work_order):
+    for _ in range(2):
+        file = (BytesIO(build_jpeg()), "gate.jpg")
+        submit_action(supervisor_client, work_order, "/photos", photos=file)
+
+    assert len(work_order.photos) == 1
+
+
+def test_photo_whose_file_is_missing_is_not_found(supervisor_client, work_order):
+    photo = create_photo(work_order.id)
+    get_photo_path(photo).unlink()
+
+    assert supervisor_client.get(f"/console/photos/{photo.id}").status_code == 404
 
 
 def test_unreadable_photo_is_named_and_the_others_are_added(supervisor_client, work_order):

@@ -1,15 +1,14 @@
-from uuid import UUID, uuid4
+import hashlib
+from uuid import UUID, uuid5
 
 from flask import Blueprint, Response, request, send_file
+from werkzeug.datastructures import FileStorage
 
 from walkdown.console.access import get_user
 from walkdown.domain.enums import PhotoOwnerType
 from walkdown.errors import PayloadTooLargeError, ValidationFailedError
-from walkdown.models import Photo
 from walkdown.models.base import get_current_time
-from walkdown.services.photo_files import get_photo_path
-from walkdown.services.photos import store_photo
-from walkdown.services.records import get_record
+from walkdown.services.photos import get_stored_photo_path, store_photo
 
 blueprint = Blueprint("photos", __name__)
 
@@ -17,7 +16,7 @@ blueprint = Blueprint("photos", __name__)
 @blueprint.get("/photos/<uuid:photo_id>")
 def show_photo(photo_id: UUID) -> Response:
     is_thumbnail = request.args.get("size") == "thumbnail"
-    response = send_file(get_photo_path(get_record(Photo, photo_id), is_thumbnail))
+    response = send_file(get_stored_photo_path(photo_id, is_thumbnail))
     # A photo never changes, but a shared cache must not hold it.
     response.headers["Cache-Control"] = "private, max-age=86400"
     return response
@@ -31,7 +30,7 @@ def store_uploaded_photos(work_order_id: UUID) -> None:
         try:
             store_photo(
                 get_user(),
-                uuid4(),
+                _derive_photo_id(work_order_id, file),
                 PhotoOwnerType.WORK_ORDER,
                 work_order_id,
                 get_current_time(),
@@ -41,3 +40,8 @@ def store_uploaded_photos(work_order_id: UUID) -> None:
             error_messages.append(f"{file.filename} was not added. {error.message}")
     if error_messages:
         raise ValidationFailedError(" ".join(error_messages))
+
+
+def _derive_photo_id(work_order_id: UUID, file: FileStorage) -> UUID:
+    """A file that is submitted again, as after a refused form, gets the same id."""
+    return uuid5(work_order_id, f"{file.filename}/{hashlib.sha256(file.read()).hexdigest()}")

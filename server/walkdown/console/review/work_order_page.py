@@ -7,6 +7,7 @@ from flask.typing import ResponseReturnValue
 
 from walkdown.console.access import get_user
 from walkdown.console.fields import Assignee, render_form
+from walkdown.console.fields.assignees import UNKNOWN_ASSIGNEE_MESSAGE
 from walkdown.console.review.photos import store_uploaded_photos
 from walkdown.console.review.work_order_forms import AssignForm, CommentForm, VersionedForm
 from walkdown.errors import StaleWorkOrderError, ValidationFailedError
@@ -40,7 +41,7 @@ def show_work_order(work_order_id: UUID) -> ResponseReturnValue:
 def assign_work_order(work_order_id: UUID) -> ResponseReturnValue:
     form = AssignForm(assignee=get_assignee(get_record(WorkOrder, work_order_id)))
     if not form.validate():
-        flash(form.assignee.errors[0], "error")
+        flash(UNKNOWN_ASSIGNEE_MESSAGE, "error")
         return redirect_to_work_order(work_order_id)
     try:
         work_order_actions.edit_work_order(
