@@ -81,3 +81,17 @@ test('choosing All accounts clears the filter', async ({ page }) => {
     getCard(page, 'Open work orders').getByRole('paragraph'),
   ).toHaveText('1');
 });
+
+test('the account filter finds an account beyond the first 50', async ({
+  page,
+}) => {
+  const accounts = Array.from({ length: 51 }, (_, index) => ({
+    name: `Building ${100 + index}`,
+    code: `B${index}`,
+  }));
+  const site = await openLiveDashboard(page, { accounts });
+
+  await chooseAccount(page, 'Building 150');
+
+  await expect(page).toHaveURL(new RegExp(`account=${site.accounts[50].id}`));
+});

@@ -1,9 +1,9 @@
 import TomSelect from 'tom-select/popular';
 
 const fetchAccounts = async (searchUrl, searchText) => {
-  const response = await fetch(
-    `${searchUrl}?${new URLSearchParams({ q: searchText })}`,
-  );
+  const url = new URL(searchUrl, window.location.origin);
+  url.searchParams.set('q', searchText);
+  const response = await fetch(url);
   return response.json();
 };
 
@@ -50,6 +50,12 @@ const initAccountChooser = select => {
     load: loadAccounts,
     render: { option: renderOption, no_results: renderNoResults },
   });
+
+  // The selected name would leave the search text no room.
+  const showSearchText = searchText =>
+    chooser.wrapper.classList.toggle('is-searching', Boolean(searchText));
+  chooser.on('type', showSearchText);
+  chooser.on('dropdown_close', () => showSearchText(''));
 
   // Screen readers use the text input in place of the <select>, which only holds the value.
   select.hidden = true;

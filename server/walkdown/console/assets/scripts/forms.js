@@ -32,7 +32,9 @@ const resetSubmittedForms = () => {
 const guardUnsavedInput = form => {
   // A form that the server refused starts with unsaved input.
   let hasUnsavedInput =
-    form.querySelector('[aria-invalid="true"], [role="alert"]') !== null;
+    form.querySelector(
+      '[aria-invalid="true"], [role="alert"]:not([hidden])',
+    ) !== null;
   form.addEventListener('input', () => {
     hasUnsavedInput = true;
   });

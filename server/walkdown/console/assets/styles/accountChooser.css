@@ -37,6 +37,10 @@
   white-space: nowrap;
 }
 
+.account-chooser.single.is-searching .item {
+  display: none;
+}
+
 .account-chooser.focus .ts-control {
   outline: 2px solid var(--color-primary);
   outline-offset: -1px;
