@@ -4,6 +4,7 @@ from random import Random
 
 from dev.demo.data_files import read_data_file
 from dev.demo.inspections import create_inspection_history
+from dev.demo.notices import create_notice_history
 from dev.demo.receipt_times import backdate_receipt_times
 from dev.demo.schedules import create_schedules
 from dev.demo.site import create_interested_parties, create_site
@@ -45,5 +46,6 @@ def load_demo_site(host_name: str) -> None:
     create_work_order_history(site, random)
     create_current_work_orders(site, random)
     backdate_receipt_times()
-    # Last, so that nobody is sent a notice about the history.
+    # After the history, so that nobody is sent a notice about it.
     create_interested_parties(definition)
+    create_notice_history()

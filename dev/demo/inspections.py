@@ -20,8 +20,8 @@ from walkdown.services.inspections import store_inspection
 
 # The dashboard shows 90 days and compares them with the 90 days before.
 PERIOD_DAYS = 90
-UNSCHEDULED_VISIT_COUNT = 104
-PREVIOUS_PERIOD_VISIT_COUNT = 26
+UNSCHEDULED_VISIT_COUNT = 40
+PREVIOUS_PERIOD_VISIT_COUNT = 89
 MAX_PHOTO_AGE = timedelta(days=21)
 # Occurrences that were due in these last days stay uncompleted, so that phones show some overdue.
 OVERDUE_DAYS = 2
@@ -99,11 +99,8 @@ def _answer_questions(
     probability = FAILURE_PROBABILITIES_BY_ACCOUNT[visit.account_code] * age_factor
     answers = []
     for question in site.templates[visit.template_name].questions:
-        is_failed = question[
-            "id"
-        ] == visit.failed_question_id or random.random() < probability * question.get(
-            "failureFactor", 1
-        )
+        is_random_failure = random.random() < probability * question.get("failureFactor", 1)
+        is_failed = is_random_failure or question["id"] == visit.failed_question_id
         answer = build_answer(question, is_failed, random)
         if is_failed and "photo" in question and age < MAX_PHOTO_AGE:
             photo_id = upload_photo(

@@ -60,8 +60,8 @@ def draw_pressure_gauge(canvas: ImageDraw) -> None:
     canvas.rectangle((0, 500, 800, 570), fill="#A8683C")
     canvas.rectangle((372, 420, 428, 505), fill="#C2A04A")
     canvas.ellipse((205, 50, 595, 440), fill="#F7F6F0", outline="#39414A", width=20)
-    for start, end, colour in [(135, 205, "#8793A5"), (205, 305, "#2F9159"), (305, 45, "#C0392B")]:
-        canvas.arc((250, 95, 550, 395), start=start, end=end, fill=colour, width=22)
+    for start, end, color in [(135, 205, "#8793A5"), (205, 305, "#2F9159"), (305, 45, "#C0392B")]:
+        canvas.arc((250, 95, 550, 395), start=start, end=end, fill=color, width=22)
     canvas.line([(400, 245), (510, 175)], fill="#1E2226", width=9)
     canvas.ellipse((382, 227, 418, 263), fill="#1E2226")
     canvas.text((400, 340), "bar", fill="#39414A", anchor="mm", font_size=40)
@@ -105,9 +105,9 @@ SCENES: dict[str, tuple[Callable[[ImageDraw], None], str, str]] = {
 @cache
 def render_scene(scene_name: str) -> bytes:
     """Return the JPEG of `scene_name`, a key of SCENES."""
-    draw_scene, top_colour, bottom_colour = SCENES[scene_name]
+    draw_scene, top_color, bottom_color = SCENES[scene_name]
     gradient = Image.linear_gradient("L").resize(PHOTO_SIZE)
-    image = ImageOps.colorize(gradient, top_colour, bottom_colour)
+    image = ImageOps.colorize(gradient, top_color, bottom_color)
     draw_scene(ImageDraw(image))
     output = BytesIO()
     image.filter(ImageFilter.SMOOTH).save(output, "JPEG", quality=85)

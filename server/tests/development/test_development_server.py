@@ -4,6 +4,7 @@ import json
 import os
 import sys
 
+import psycopg
 import pytest
 import requests
 
@@ -44,10 +45,9 @@ def download_items(development_server):
     session = requests.post(f"{development_server.url}/auth/login", json=LOGINS[0]).json()
     headers = {"Authorization": f"Bearer {session['accessToken']}"}
 
-    def download(entity):
-        return requests.get(f"{development_server.url}/sync/{entity}", headers=headers).json()[
-            "items"
-        ]
+    def download(entity_name):
+        response = requests.get(f"{development_server.url}/sync/{entity_name}", headers=headers)
+        return response.json()["items"]
 
     return download
 
@@ -77,6 +77,13 @@ def test_demo_work_orders_have_every_status(download_items):
 
 def test_server_logs_no_error(development_server):
     assert "Traceback" not in development_server.read_log()
+
+
+def test_demo_notice_log_has_sent_and_failed_notices(development_server):
+    with psycopg.connect(development_server.environment["DATABASE_URL"]) as connection:
+        rows = connection.execute("SELECT DISTINCT status FROM completion_notices").fetchall()
+
+    assert sorted(rows) == [("failed",), ("sent",)]
 
 
 def test_demo_history_sends_no_notice(development_server):
