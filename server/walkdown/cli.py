@@ -2,7 +2,6 @@
 
 import re
 from datetime import datetime
-from zoneinfo import available_timezones
 
 import click
 from flask.cli import AppGroup
@@ -38,7 +37,7 @@ def _validate_name(context: click.Context, parameter: click.Parameter, value: st
 
 
 def _validate_time_zone(context: click.Context, parameter: click.Parameter, value: str) -> str:
-    if value not in available_timezones():
+    if value not in tenants.list_time_zone_names():
         raise click.BadParameter(f"{value!r} is not an IANA time zone such as America/Chicago.")
     return value
 

@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from tests.factories import PASSWORD, list_records, update_record
+from tests.sync_helpers import sign_in
 from walkdown.domain.enums import Role
 from walkdown.models import Tenant, User
 
@@ -28,11 +29,6 @@ def create_site(run_site_command):
     return create
 
 
-def sign_in(client, host_name, username, password):
-    credentials = {"hostName": host_name, "username": username, "password": password}
-    return client.post("/auth/login", json=credentials)
-
-
 def test_first_user_of_a_site_is_an_admin(create_site):
     create_site()
 
@@ -45,7 +41,7 @@ def test_site_created_from_prompts_accepts_its_admin(run_site_command, client):
 
     run_site_command("create", "Harbour.Example.com", typed_lines=typed_lines)
 
-    assert sign_in(client, "harbour.example.com", "priya", PASSWORD).status_code == 200
+    assert sign_in(client, hostName="harbour.example.com", username="priya").status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -53,6 +49,7 @@ def test_site_created_from_prompts_accepts_its_admin(run_site_command, client):
     [
         ({"host_name": "https://harbour.example.com/"}, "is not a host name"),
         ({"time_zone": "Central"}, "is not an IANA time zone"),
+        ({"time_zone": "CET"}, "is not an IANA time zone"),
         ({"password": "short"}, "must have 10 to 200 characters"),
     ],
 )
@@ -80,7 +77,7 @@ def test_list_shows_each_site_with_its_subscription(run_site_command, tenant):
 def test_reset_password_sets_the_new_password(run_site_command, client, user):
     run_site_command("reset-password", "localhost", "DANA", typed_lines=[NEW_PASSWORD] * 2)
 
-    assert sign_in(client, "localhost", "dana", NEW_PASSWORD).status_code == 200
+    assert sign_in(client, password=NEW_PASSWORD).status_code == 200
 
 
 def test_reset_password_revokes_logins(run_site_command, api_client):

@@ -1,9 +1,11 @@
 """Sites: finding, creating and selecting them."""
 
 from datetime import date
+from functools import cache
 from uuid import uuid4
+from zoneinfo import available_timezones
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from walkdown.domain.text import normalize_host_name
 from walkdown.errors import SiteNotFoundError, SubscriptionEndedError, ValidationFailedError
@@ -31,6 +33,15 @@ def get_current_tenant() -> Tenant:
 
 def list_tenants() -> list[Tenant]:
     return list(db.session.scalars(select(Tenant).order_by(Tenant.host_name)))
+
+
+@cache
+def list_time_zone_names() -> frozenset[str]:
+    """Return the zones that Python and PostgreSQL both know, and interpret in the same way."""
+    database_names = db.session.scalars(text("SELECT name FROM pg_timezone_names"))
+    names = available_timezones().intersection(database_names)
+    # PostgreSQL reads a name such as "CET" as a fixed offset, without daylight saving time.
+    return frozenset(name for name in names if "/" in name or name == "UTC")
 
 
 def create_tenant(

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.console.pages import list_field_errors, read_form
-from tests.factories import PASSWORD
+from tests.sync_helpers import sign_in
 
 
 def submit_settings(client, **changes):
@@ -16,9 +16,8 @@ def test_phone_gets_the_settings_at_sign_in(admin_client, client):
         support_email="help@example.com",
         survey_url="https://example.com/survey",
     )
-    credentials = {"hostName": "localhost", "username": "admin", "password": PASSWORD}
 
-    assert client.post("/auth/login", json=credentials).json["tenant"] == {
+    assert sign_in(client, username="admin").json["tenant"] == {
         "name": "Hill District",
         "supportEmail": "help@example.com",
         "surveyUrl": "https://example.com/survey",
@@ -44,6 +43,7 @@ def test_blank_setting_is_stored_as_null(admin_client, tenant):
     [
         ({"name": ""}, "Enter a name."),
         ({"time_zone": "Mars/Olympus"}, "Not a valid choice."),
+        ({"time_zone": "CET"}, "Not a valid choice."),
         ({"support_email": "help"}, "Enter an email address"),
         ({"survey_url": "example.com/survey"}, "starts with https://"),
         ({"survey_url": "ftp://example.com/survey"}, "starts with https://"),

@@ -1,6 +1,3 @@
-from functools import cache
-from zoneinfo import available_timezones
-
 from flask import Blueprint, flash, redirect, url_for
 from flask.typing import ResponseReturnValue
 from wtforms import Field, SelectField, ValidationError
@@ -12,6 +9,7 @@ from walkdown.console.fields import ConsoleForm, TextField, limit_length, render
 from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_address
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.services.site_settings import SiteSettings, save_site_settings
+from walkdown.services.tenants import list_time_zone_names
 
 MAX_URL_LENGTH = 2_000
 INVALID_URL_MESSAGE = "Enter a link that starts with https://."
@@ -19,12 +17,10 @@ INVALID_URL_MESSAGE = "Enter a link that starts with https://."
 blueprint = Blueprint("settings", __name__, url_prefix="/settings")
 
 
-@cache
 def list_time_zone_choices() -> list[SelectChoice]:
     """Label each zone with its city first, so that typing a city in the select finds it."""
     choices = []
-    # "localtime" is the server's own zone, which some systems list.
-    for zone_name in available_timezones() - {"localtime", "Factory"}:
+    for zone_name in list_time_zone_names():
         *regions, city = zone_name.replace("_", " ").split("/")
         label = f"{city} ({', '.join(regions)})" if regions else city
         choices.append(SelectChoice(zone_name, label))
