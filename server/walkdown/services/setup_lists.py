@@ -96,7 +96,7 @@ def list_schedules(query: ListQuery) -> Page[tuple[Schedule, str]]:
 
 
 def list_templates(query: ListQuery) -> Page[Any]:
-    """Return rows of `id`, `name`, `question_count`, `Template` and the draft's last edit.
+    """Return rows of `id`, `name`, `question_count`, `Template` and the last change.
 
     `Template` is None for a draft that was never published.
     """
@@ -115,6 +115,7 @@ def list_templates(query: ListQuery) -> Page[Any]:
             name.label("name"),
             question_count.label("question_count"),
             Template,
+            TemplateVersion.published_at,
             TemplateDraft.updated_at.label("draft_updated_at"),
             TemplateDraft.updated_by_name.label("draft_updated_by_name"),
         )

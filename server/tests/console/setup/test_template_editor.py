@@ -1,9 +1,11 @@
 import json
+from datetime import UTC, datetime
 
 import pytest
 
 from tests.console.pages import get_text, parse_page
-from tests.factories import create_template, create_tenant, create_user, list_records
+from tests.factories import create_template, create_tenant, create_user, list_records, update_record
+from walkdown.console.setup.draft_schema import MAX_DRAFT_ITEM_COUNT
 from walkdown.domain.templates import list_questions
 from walkdown.models import Template, TemplateDraft, TemplateVersion
 from walkdown.services.template_drafts import save_draft
@@ -123,6 +125,22 @@ def test_malformed_content_is_refused(admin_client, content):
     assert response.status_code == 400
 
 
+def test_deeply_nested_json_is_refused(admin_client):
+    url = open_editor(admin_client)["urls"]["save"]
+
+    response = admin_client.post(url, data="[" * 100_000, content_type="application/json")
+
+    assert response.status_code == 400
+
+
+def test_oversized_draft_is_refused_before_its_questions_are_validated(admin_client):
+    content = {"name": "", "sections": [{"title": "", "questions": [{}] * MAX_DRAFT_ITEM_COUNT}]}
+
+    response = submit_content(admin_client, open_editor(admin_client), "save", content)
+
+    assert response.status_code == 413
+
+
 def test_unstorable_character_is_removed_from_a_draft(admin_client):
     submit_content(admin_client, open_editor(admin_client), "save", build_content("Roof\x00"))
 
@@ -143,3 +161,12 @@ def test_list_ignores_a_draft_of_another_tenant_with_the_same_id(admin_client):
     save_draft(create_user(), template_id, None, build_content())
 
     assert get_text(admin_client.get("/console/templates"), "tbody .tag") == "Active"
+
+
+def test_list_keeps_the_publication_date_after_deactivation(admin_client):
+    template = create_template()
+    update_record(template.latest_version, published_at=datetime(2020, 6, 30, tzinfo=UTC))
+
+    admin_client.post(f"/console/templates/{template.id}/deactivate")
+
+    assert "Published Jun 30, 2020" in get_text(admin_client.get("/console/templates"))

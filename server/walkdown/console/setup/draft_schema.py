@@ -1,22 +1,28 @@
 """The editor's requests. Only the shape is checked, because a draft may be unfinished."""
 
+from contextlib import suppress
 from typing import Any
 
-from marshmallow import Schema, fields
+from marshmallow import Schema, fields, pre_load
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from walkdown.domain.enums import QuestionType
+from walkdown.domain.limits import MAX_QUESTIONS_PER_TEMPLATE
 from walkdown.domain.text import UNSTORABLE_CHARACTER_PATTERN
+
+# Sections and questions. A draft may exceed a template's limit, so that a long paste is not lost.
+MAX_DRAFT_ITEM_COUNT = 5 * MAX_QUESTIONS_PER_TEMPLATE
 
 
 class DraftText(fields.String):
-    def _deserialize(self, *arguments: Any, **options: Any) -> str:
-        return UNSTORABLE_CHARACTER_PATTERN.sub("", super()._deserialize(*arguments, **options))
+    def _deserialize(self, *args: Any, **kwargs: Any) -> str:
+        return UNSTORABLE_CHARACTER_PATTERN.sub("", super()._deserialize(*args, **kwargs))
 
 
 class DraftNumber(fields.Field[float | str]):
     """A number, or the text that the admin typed in its place."""
 
-    def _deserialize(self, value: object, *arguments: Any, **options: Any) -> float | str:
+    def _deserialize(self, value: object, *args: Any, **kwargs: Any) -> float | str:
         if isinstance(value, str):
             return DraftText().deserialize(value)
         number = fields.Float().deserialize(value)
@@ -47,6 +53,15 @@ class DraftSectionSchema(Schema):
 class DraftContentSchema(Schema):
     name = DraftText(required=True)
     sections = fields.List(fields.Nested(DraftSectionSchema), required=True)
+
+    @pre_load
+    def refuse_oversized_content(self, content: dict[str, Any], **_: object) -> dict[str, Any]:
+        # Field validation reports malformed content.
+        with suppress(TypeError, KeyError):
+            item_count = sum(1 + len(section["questions"]) for section in content["sections"])
+            if item_count > MAX_DRAFT_ITEM_COUNT:
+                raise RequestEntityTooLarge
+        return content
 
 
 class DraftRequestSchema(Schema):

@@ -79,8 +79,10 @@ def report_invalid_content(error: ValidationFailedError) -> ResponseReturnValue:
     return {"errors": error.errors}, error.status_code
 
 
+# The JSON parser raises RecursionError for a deeply nested body.
+@blueprint.errorhandler(RecursionError)
 @blueprint.errorhandler(ValidationError)
-def report_malformed_request(error: ValidationError) -> ResponseReturnValue:
+def report_malformed_request(error: Exception) -> ResponseReturnValue:
     return {"message": "The site couldn’t read the template."}, 400
 
 

@@ -56,7 +56,7 @@
         Edited {{ row.draft_updated_at|relative_time }}
         <span class="caption">{{ row.draft_updated_by_name }}</span>
       {% else %}
-        Published {{ template.updated_at|relative_time }}
+        Published {{ row.published_at|relative_time }}
       {% endif %}
     </td>
     <td class="actions">
