@@ -4,9 +4,9 @@ import FloatingButton from '../../Components/FloatingButton';
 import List from '../../Components/List';
 import Screen from '../../Components/Screen';
 import SearchPill from '../../Components/SearchPill';
+import useToday from '../../Hooks/useToday';
 import { useListInspectionsQuery } from '../../Store/inspectionEndpoints';
 import { useListDueOccurrencesQuery } from '../../Store/templateEndpoints';
-import { getCalendarDate } from '../../Utils/formatDate';
 import DiscardDraftSheet from './DiscardDraftSheet';
 import { buildFilterOptions, FILTERS } from './List/inspectionFilters';
 import InspectionListItem from './List/InspectionListItem';
@@ -29,8 +29,9 @@ const InspectionListScreen = ({ navigation }) => {
   const [searchText, setSearchText] = useState('');
   const [draftToDiscard, setDraftToDiscard] = useState(null);
   const now = useMinuteClock();
+  const today = useToday();
   const inspectionQuery = useListInspectionsQuery();
-  const occurrenceQuery = useListDueOccurrencesQuery(getCalendarDate());
+  const occurrenceQuery = useListDueOccurrencesQuery(today);
   const starter = useInspectionStarter(inspectionId =>
     navigation.navigate('InspectionForm', { inspectionId }),
   );

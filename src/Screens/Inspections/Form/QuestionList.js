@@ -13,6 +13,9 @@ const VIEWABILITY_CONFIG = {
   itemVisiblePercentThreshold: 20,
 };
 
+// Cards that a jump skipped are measured later, which must not move the visible ones.
+const SCROLL_ANCHORING = { disabled: false };
+
 const buildQuestionItems = sections =>
   sections.flatMap(({ id: sectionId, title, questions }) => [
     { key: sectionId, type: 'heading', sectionId, title },
@@ -84,6 +87,7 @@ const QuestionList = ({
         }
         renderScrollComponent={FormScrollView}
         disableScrollOnKeyboardHide
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
         onLoad={initialSectionId && (() => scrollToItem(initialSectionId))}
         viewabilityConfig={VIEWABILITY_CONFIG}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const MINUTE_MS = 60_000;
 
-/** Re-renders the caller every minute, so that relative times and today's date stay current. */
+/** Re-renders the caller every minute, so that times such as "5 min ago" stay current. */
 const useMinuteClock = () => {
   const [now, setNow] = useState(Date.now);
 
