@@ -29,7 +29,6 @@ def main() -> None:
             database_url=database_url,
             media_root=Path(media_root),
             mail_port=smtp_sink.port,
-            password_hash_method="pbkdf2:sha256:1",
             site_url_template=f"http://{{host_name}}:{port}",
         )
         app.extensions["smtp_sink"] = smtp_sink

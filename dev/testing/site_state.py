@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from walkdown import models
 from walkdown.extensions import db
+from walkdown.schemas.base import convert_to_camel_case
 
 MODELS_BY_KEY = {
     "accounts": models.Account,
@@ -27,12 +28,7 @@ MODELS_BY_KEY = {
 }
 
 
-def convert_to_camel_case(name: str) -> str:
-    first_word, *other_words = name.split("_")
-    return first_word + "".join(word.title() for word in other_words)
-
-
-def serialize_record(record: Any) -> dict[str, Any]:  # noqa: ANN401 (any model)
+def serialize_record(record: models.Base) -> dict[str, Any]:
     values = {column.key: getattr(record, column.key) for column in record.__table__.columns}
     if isinstance(record, models.WorkOrder):
         values["number"] = record.display_number

@@ -134,7 +134,7 @@ def test_later_download_has_a_change_to_an_old_closed_work_order(api_client):
     assert len(download_items(api_client, "workorders", cursor)) == 1
 
 
-def test_invalidated_cursor_is_gone(api_client, tenant):
+def test_invalidated_cursor_is_refused(api_client, tenant):
     cursor = download_cursor(api_client, "groups")
 
     invalidate_cursors(tenant)
@@ -142,7 +142,7 @@ def test_invalidated_cursor_is_gone(api_client, tenant):
     assert get_error(api_client.get(f"/sync/groups?since={cursor}")) == (410, "cursor_expired")
 
 
-def test_cursor_ahead_of_a_restored_database_is_gone(api_client):
+def test_cursor_ahead_of_a_restored_database_is_refused(api_client):
     cursor = download_cursor(api_client, "groups")
 
     db.session.execute(update(Counter).values(value=Counter.value - 1))

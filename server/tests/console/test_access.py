@@ -40,8 +40,11 @@ def test_supervisor_cannot_open_a_setup_page(supervisor_client):
     assert (response.status_code, get_text(response, "h1")) == (403, "This page is for admins")
 
 
-def test_sidebar_offers_setup_to_admins_only(supervisor_client, admin_client):
+def test_sidebar_offers_setup_to_an_admin(admin_client):
     assert "Settings" in list_texts(admin_client.get("/console/"), "aside a")
+
+
+def test_sidebar_hides_setup_from_a_supervisor(supervisor_client):
     assert "Settings" not in list_texts(supervisor_client.get("/console/"), "aside a")
 
 

@@ -43,7 +43,7 @@ def test_query_matches_only_the_current_tenant(foreign_group, build_query):
 
 
 @pytest.mark.parametrize("statement", [update(Group).values(name="Renamed"), delete(Group)])
-def test_bulk_write_spares_other_tenants(foreign_group, statement):
+def test_bulk_write_does_not_change_other_tenants(foreign_group, statement):
     db.session.execute(statement)
     db.session.commit()
 

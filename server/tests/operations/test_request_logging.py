@@ -1,4 +1,5 @@
 from tests.factories import PASSWORD
+from tests.sync_helpers import sign_in
 
 
 def test_request_is_logged_with_its_path_and_status(api_client, caplog):
@@ -14,8 +15,7 @@ def test_response_has_the_logged_request_id(api_client, caplog):
 
 
 def test_log_has_no_password_or_token(client, user, caplog):
-    credentials = {"hostName": "localhost", "username": user.username, "password": PASSWORD}
-    access_token = client.post("/auth/login", json=credentials).json["accessToken"]
+    access_token = sign_in(client).json["accessToken"]
 
     client.get(
         "/sync/accounts",

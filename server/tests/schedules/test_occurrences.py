@@ -66,7 +66,7 @@ def test_each_account_has_its_own_occurrence(daily):
     assert {occurrence.account_id for occurrence in due_today} == set(account_ids)
 
 
-def test_daily_generation_sends_phones_only_the_new_day(daily, api_client):
+def test_periodic_generation_sends_phones_only_the_new_day(daily, api_client):
     save_schedule(daily)
     db.session.delete(list_occurrences()[-1])
     db.session.commit()
@@ -78,7 +78,7 @@ def test_daily_generation_sends_phones_only_the_new_day(daily, api_client):
     assert [item["dueDate"] for item in items] == ["2027-04-30"]
 
 
-def test_daily_generation_keeps_60_days_ahead(daily, time_machine):
+def test_periodic_generation_keeps_60_days_ahead(daily, time_machine):
     save_schedule(daily)
     time_machine.shift(timedelta(days=3))
 
@@ -87,7 +87,7 @@ def test_daily_generation_keeps_60_days_ahead(daily, time_machine):
     assert list_active_dates() == [TODAY + timedelta(days=offset) for offset in range(64)]
 
 
-def test_new_frequency_withdraws_the_other_dates(daily):
+def test_new_frequency_deactivates_the_other_dates(daily):
     schedule = save_schedule(daily)
 
     save_schedule(replace(daily, frequency=Frequency.MONTHLY), schedule)
@@ -114,7 +114,7 @@ def test_new_assignee_also_gets_the_overdue_occurrences(daily, time_machine):
     assert {occurrence.assignee_group_id for occurrence in list_occurrences()} == {group.id}
 
 
-def test_deactivation_withdraws_future_and_overdue_occurrences(daily, time_machine):
+def test_deactivation_includes_future_and_overdue_occurrences(daily, time_machine):
     schedule = save_schedule(daily)
     time_machine.shift(timedelta(days=2))
 
@@ -141,7 +141,7 @@ def test_deactivation_keeps_a_completed_occurrence(daily):
     assert list_active_dates() == [TODAY]
 
 
-def test_offline_phone_can_complete_a_withdrawn_occurrence(daily, account):
+def test_offline_phone_can_complete_a_deactivated_occurrence(daily, account):
     schedule = save_schedule(daily)
     occurrence = list_occurrences()[0]
     set_schedule_active(schedule, False)

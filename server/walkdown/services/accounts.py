@@ -47,7 +47,7 @@ def save_account(values: AccountValues, account: Account | None = None) -> Accou
 
 
 def set_account_active(account: Account, active: bool) -> None:
-    """Also withdraw or restore the account's scheduled inspections, and commit."""
+    """Also deactivate or reactivate the account's occurrences, and commit."""
     lock_site_setup()
     account.active = active
     generate_occurrences()

@@ -1,9 +1,8 @@
-"""Groups: the teams that resources belong to and that look after accounts."""
+"""Groups: the teams that resources and accounts belong to."""
 
 from dataclasses import dataclass
-from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import func, select
 
 from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
@@ -30,12 +29,6 @@ def list_group_summaries() -> list[GroupSummary]:
         Group, member_count.scalar_subquery(), account_count.scalar_subquery()
     ).order_by(Group.active.desc(), func.lower(Group.name))
     return [GroupSummary(*row) for row in db.session.execute(statement)]
-
-
-def list_selectable_groups(selected_group_id: UUID | None = None) -> list[Group]:
-    """Return the active groups, and the selected one even if it is inactive."""
-    is_selectable = or_(Group.active, Group.id == selected_group_id)
-    return list(db.session.scalars(select(Group).where(is_selectable).order_by(Group.name)))
 
 
 def save_group(name: str, group: Group | None = None) -> Group:

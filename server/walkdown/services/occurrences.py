@@ -20,7 +20,7 @@ from walkdown.services.tenants import get_current_tenant
 
 STORED_PERIOD = timedelta(days=60)
 
-# Excludes the occurrences that were withdrawn before they could be missed.
+# Excludes the occurrences that were deactivated before they could be missed.
 WAS_DUE = or_(
     Occurrence.active,
     Occurrence.completed_at.is_not(None),

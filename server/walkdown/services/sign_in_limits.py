@@ -18,7 +18,7 @@ from werkzeug.exceptions import TooManyRequests
 from walkdown.extensions import limiter
 
 # A refused attempt is not counted, so one person can use only a small part of the two wider
-# limits: a forgotten password locks out neither the crew nor that user at another address.
+# limits: a forgotten password locks out neither other users nor that user elsewhere.
 USER_AT_ADDRESS_LIMIT = parse("10 per 15 minutes")
 USER_LIMIT = parse("100 per 15 minutes")
 ADDRESS_LIMIT = parse("500 per 15 minutes")

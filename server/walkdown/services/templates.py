@@ -49,7 +49,7 @@ def publish_template(content: Mapping[str, Any], template_id: UUID | None = None
 
 
 def set_template_active(template: Template, active: bool) -> None:
-    """Also withdraw or restore the template's scheduled inspections, and commit."""
+    """Also deactivate or reactivate the template's occurrences, and commit."""
     lock_site_setup()
     template.active = active
     template.updated_at = get_current_time()

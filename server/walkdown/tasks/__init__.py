@@ -24,7 +24,7 @@ def register_tasks(app: Flask) -> None:
     celery_app = Celery(app.name, task_cls=AppContextTask)
     celery_app.conf.update(
         broker_url=redis_url or "memory://localhost",
-        # A worker waits for the broker indefinitely. A publisher gives up at once, because
+        # A worker waits for the broker indefinitely. A publisher does not retry, because
         # PostgreSQL records what is pending and the periodic tasks queue it again.
         broker_connection_max_retries=None,
         broker_transport_options={

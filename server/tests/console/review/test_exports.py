@@ -88,7 +88,7 @@ def test_text_that_looks_like_a_formula_stays_text(supervisor_client, title):
     assert export_column(supervisor_client, WORK_ORDERS_PATH, "Title") == [f"'{title}"]
 
 
-def test_quotes_line_breaks_and_accents_survive(supervisor_client):
+def test_quotes_line_breaks_and_accents_are_preserved(supervisor_client):
     description = 'Café "Süd", 厨房\nsecond line'
     create_work_order(description=description)
 

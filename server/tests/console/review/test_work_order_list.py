@@ -66,13 +66,17 @@ def test_search_matches_title_account_or_number(supervisor_client, search_text):
     assert titles == ["Fix the gate"]
 
 
-def test_list_is_filtered_by_assignee(supervisor_client):
+@pytest.mark.parametrize(
+    ("assignee", "expected_title"), [("group:{group_id}", "Assigned"), ("none", "Unassigned")]
+)
+def test_list_is_filtered_by_assignee(supervisor_client, assignee, expected_title):
     group = create_group()
     create_work_order(title="Assigned", assignee_group_id=group.id)
     create_work_order(title="Unassigned")
 
-    assert list_titles(supervisor_client, assignee=f"group:{group.id}") == ["Assigned"]
-    assert list_titles(supervisor_client, assignee="none") == ["Unassigned"]
+    titles = list_titles(supervisor_client, assignee=assignee.format(group_id=group.id))
+
+    assert titles == [expected_title]
 
 
 def test_next_page_keeps_the_filters(supervisor_client):

@@ -20,7 +20,7 @@ def send_test_message(client, party):
     return client.post(f"/console/parties/{party.id}/test-message", follow_redirects=True)
 
 
-def test_new_party_is_told_about_the_next_inspection(admin_client, outbox):
+def test_new_party_is_notified_of_the_next_inspection(admin_client, outbox):
     add_party(admin_client)
 
     create_inspection()

@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from tests.console.pages import create_console_client, get_text, list_field_errors, read_form
 from tests.factories import PASSWORD, create_resource, create_user, list_records
+from tests.sync_helpers import sign_in
 from walkdown.domain.enums import Role
 from walkdown.extensions import db
 from walkdown.models import Resource, User
@@ -20,8 +21,7 @@ def edit_person(client, resource, **changes):
 
 
 def can_sign_in_to_app(client, username):
-    credentials = {"hostName": "localhost", "username": username, "password": PASSWORD}
-    return client.post("/auth/login", json=credentials).status_code == 200
+    return sign_in(client, username=username).status_code == 200
 
 
 def test_new_person_can_sign_in_to_the_app(admin_client, client):
@@ -103,7 +103,7 @@ def test_last_active_admin_cannot_be_demoted(admin_client, admin):
     assert list_field_errors(response) == [LAST_ADMIN_MESSAGE]
 
 
-def test_admin_who_demotes_themselves_lands_on_the_dashboard(admin_client, admin):
+def test_admin_who_demotes_themselves_is_redirected_to_the_dashboard(admin_client, admin):
     create_user(role=Role.ADMIN)
 
     response = edit_person(admin_client, admin.resource, role="supervisor")

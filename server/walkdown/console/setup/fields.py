@@ -10,7 +10,7 @@ from wtforms import SelectField
 from walkdown.console.fields import ConsoleForm
 from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
-from walkdown.services.groups import list_selectable_groups
+from walkdown.services.choices import list_assignable_groups
 
 INVALID_EMAIL_MESSAGE = "Enter an email address, such as name@example.com."
 
@@ -33,7 +33,7 @@ class GroupField(SelectField):
     def process_data(self, value: UUID | None) -> None:
         self.data = value
         self.coerce = parse_optional_id
-        group_names = {str(group.id): group.name for group in list_selectable_groups(value)}
+        group_names = {str(group.id): group.name for group in list_assignable_groups(value)}
         self.choices = {"": "No group", **group_names}
 
 

@@ -1,6 +1,6 @@
 """The steps that every import shares: choosing a file and matching its columns.
 
-The choices travel in the query string: `sheet`, `header`, and a column index for each field key.
+The query string holds the choices: `sheet`, `header`, and a column index for each field key.
 """
 
 import csv

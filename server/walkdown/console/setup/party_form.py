@@ -19,7 +19,7 @@ CHANNEL_LABELS: dict[str, str] = {NoticeChannel.EMAIL: "Email", NoticeChannel.SM
 ADDRESS_FIELD_NAMES = {NoticeChannel.EMAIL: "email_address", NoticeChannel.SMS: "phone_number"}
 
 # 7 to 15 digits, with the punctuation that people write between them.
-PHONE_NUMBER = re.compile(r"[+(]{0,2}([0-9][ ()./-]{0,3}){7,15}")
+PHONE_NUMBER_PATTERN = re.compile(r"[+(]{0,2}([0-9][ ()./-]{0,3}){7,15}")
 
 
 class PartyForm(ConsoleForm):
@@ -42,7 +42,9 @@ class PartyForm(ConsoleForm):
             raise ValidationError(INVALID_EMAIL_MESSAGE)
 
     def validate_phone_number(self, field: Field) -> None:
-        if self.channel.data == NoticeChannel.SMS and not PHONE_NUMBER.fullmatch(field.data or ""):
+        if self.channel.data == NoticeChannel.SMS and not PHONE_NUMBER_PATTERN.fullmatch(
+            field.data or ""
+        ):
             raise ValidationError("Enter a mobile number of 7 to 15 digits.")
 
     def validate_notify_on_work_order(self, field: Field) -> None:

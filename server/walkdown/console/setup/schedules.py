@@ -5,6 +5,7 @@ from flask import Blueprint, flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 
 from walkdown.console.access import get_tenant
+from walkdown.console.account_search import serialize_accounts
 from walkdown.console.fields import render_form
 from walkdown.console.setup.fields import catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
@@ -83,11 +84,7 @@ def list_accounts_to_add() -> ResponseReturnValue:
     accounts = list_active_accounts(group_id, max_count=MAX_ACCOUNTS_PER_SCHEDULE + 1)
     if len(accounts) > MAX_ACCOUNTS_PER_SCHEDULE:
         return {"message": TOO_MANY_ACCOUNTS_MESSAGE}, 422
-    return {
-        "accounts": [
-            {"id": account.id, "name": account.name, "code": account.code} for account in accounts
-        ]
-    }
+    return {"accounts": serialize_accounts(accounts)}
 
 
 @blueprint.post("/<uuid:schedule_id>/activate", defaults={"active": True})

@@ -63,7 +63,7 @@ def import_accounts(rows: dict[int, AccountRow], field_keys: Collection[str]) ->
     db.session.add_all(plan.new_groups)
     if plan.changed_accounts:
         _upsert_accounts(plan.changed_accounts)
-    # Commits, after withdrawing the scheduled inspections of accounts that became inactive.
+    # Commits, after deactivating the occurrences of accounts that became inactive.
     generate_occurrences()
     return plan
 

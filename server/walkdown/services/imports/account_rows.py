@@ -31,7 +31,7 @@ CODE_SYNONYMS = ("code", "id", "number", "no", "ref", "reference")
 ADDRESS_KEYS = ("address", "city", "region", "postcode")
 
 # Excel saves a long number to CSV as displayed, which loses its last digits.
-ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
+ROUNDED_NUMBER_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 
 ACCOUNT_FIELDS = (
     ImportField(
@@ -107,7 +107,7 @@ def _parse_record(record: Record) -> AccountRow:
         group_name=record.get_optional_text("group"),
         active=record.get_boolean("active", "Active"),
     )
-    if ROUNDED_NUMBER.fullmatch(row.code):
+    if ROUNDED_NUMBER_PATTERN.fullmatch(row.code):
         raise CellError(
             f"The spreadsheet shortened the code to “{row.code}”. Format that column as text."
         )

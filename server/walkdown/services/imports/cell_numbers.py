@@ -19,17 +19,19 @@ def has_comma_notation(sheet: Sheet) -> bool:
     return sheet.delimiter == ";" or any(DECIMAL_COMMA_NUMBER.fullmatch(cell) for cell in cells)
 
 
-def list_number_readings(text: str, *, is_comma_locale: bool = False) -> list[float]:
+def parse_number_candidates(text: str, *, is_comma_locale: bool = False) -> list[float]:
     """Return the values that `text` can mean: none, one, or two for an ambiguous "1,500"."""
     plain_text = unicodedata.normalize("NFKC", text).replace("−", "-")
-    point_reading = _read_number(plain_text, *POINT_NOTATION)
-    comma_reading = _read_number(plain_text, *COMMA_NOTATION)
-    if point_reading is not None and "," not in plain_text and not is_comma_locale:
-        return [point_reading]
-    return sorted({reading for reading in (point_reading, comma_reading) if reading is not None})
+    point_candidate = _parse_number(plain_text, *POINT_NOTATION)
+    comma_candidate = _parse_number(plain_text, *COMMA_NOTATION)
+    if point_candidate is not None and "," not in plain_text and not is_comma_locale:
+        return [point_candidate]
+    return sorted(
+        {candidate for candidate in (point_candidate, comma_candidate) if candidate is not None}
+    )
 
 
-def _read_number(text: str, decimal_separator: str, thousands_separators: str) -> float | None:
+def _parse_number(text: str, decimal_separator: str, thousands_separators: str) -> float | None:
     whole_part = rf"[0-9]{{0,15}}|[1-9][0-9]{{0,2}}([{thousands_separators}][0-9]{{3}}){{1,4}}"
     fraction = f"[{decimal_separator}][0-9]+"
     if not re.fullmatch(f"[+-]?({whole_part})({fraction})?(?<=[0-9])({EXPONENT})?", text):

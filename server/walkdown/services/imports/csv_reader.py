@@ -14,7 +14,7 @@ SAMPLE_ROW_COUNT = 50
 MIN_SPLIT_ROW_RATIO = 1 / 3
 
 # Exports write ="007" so that Excel keeps the leading zeros.
-TEXT_FORMULA = re.compile(r'^="([^"]*)"$')
+TEXT_FORMULA_PATTERN = re.compile(r'^="([^"]*)"$')
 
 
 def read_csv(content: bytes) -> Sheet:
@@ -27,7 +27,9 @@ def read_csv(content: bytes) -> Sheet:
         ) from error
     delimiter = _choose_delimiter(text)
     raw_rows = _parse_rows(text, delimiter, is_strict=True)
-    rows = collect_rows([TEXT_FORMULA.sub(r"\1", cell) for cell in cells] for cells in raw_rows)
+    rows = collect_rows(
+        [TEXT_FORMULA_PATTERN.sub(r"\1", cell) for cell in cells] for cells in raw_rows
+    )
     return Sheet(name="", rows=rows, delimiter=delimiter)
 
 
@@ -39,7 +41,7 @@ def _choose_delimiter(text: str) -> str:
 
 
 def _count_even_rows(text: str, delimiter: str) -> int:
-    """Count the first rows that `delimiter` splits into the commonest number of cells."""
+    """Count the first rows that `delimiter` splits into the most common number of cells."""
     rows = filter(None, _parse_rows(text, delimiter, is_strict=False))
     cell_counts = [len(cells) for cells in islice(rows, SAMPLE_ROW_COUNT)]
     frequencies = Counter(cell_count for cell_count in cell_counts if cell_count > 1)
@@ -49,7 +51,7 @@ def _count_even_rows(text: str, delimiter: str) -> int:
 
 
 def _parse_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[str]]:
-    """With `is_strict`, an unclosed quote is an error instead of a cell that swallows rows."""
+    """With `is_strict`, an unclosed quote is an error instead of a cell that spans rows."""
     lines = (line.rstrip(" \r\n") + "\n" for line in io.StringIO(text, newline=""))
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=is_strict)
     row_number = 1

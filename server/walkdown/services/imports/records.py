@@ -4,11 +4,11 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-from walkdown.services.imports.cell_numbers import has_comma_notation, list_number_readings
+from walkdown.services.imports.cell_numbers import has_comma_notation, parse_number_candidates
 from walkdown.services.imports.columns import ColumnMapping
 from walkdown.services.imports.sheets import Sheet
 
-Row = TypeVar("Row")
+RowT = TypeVar("RowT")
 
 TRUE_WORDS = {"yes", "y", "true", "t", "1", "x", "✓", "✔", "required", "mandatory", "active"}
 FALSE_WORDS = {"no", "n", "false", "f", "0", "optional", "inactive", "deactivated"}
@@ -56,15 +56,15 @@ class Record:
         text = self.get_optional_text(key)
         if text is None:
             return default
-        readings = list_number_readings(text, is_comma_locale=self.is_comma_locale)
-        if not readings:
+        candidates = parse_number_candidates(text, is_comma_locale=self.is_comma_locale)
+        if not candidates:
             raise CellError(f"{label} is “{text}”. Use a plain number, such as -18 or 2.5.")
-        if len(readings) > 1:
+        if len(candidates) > 1:
             raise CellError(
                 f"{label} “{text}” could be a decimal or thousands. "
                 "Remove the separator, or use another number of decimal places."
             )
-        return readings[0]
+        return candidates[0]
 
 
 def check_length(text: str | None, label: str, max_length: int) -> None:
@@ -79,10 +79,10 @@ class RowError:
 
 
 @dataclass(frozen=True)
-class ParsedRows(Generic[Row]):
+class ParsedRows(Generic[RowT]):
     """`rows` maps the number of each valid row to its parsed value."""
 
-    rows: dict[int, Row]
+    rows: dict[int, RowT]
     errors: list[RowError]
 
     @property
@@ -91,12 +91,12 @@ class ParsedRows(Generic[Row]):
 
 
 def parse_rows(
-    sheet: Sheet, mapping: ColumnMapping, parse_record: Callable[[Record], Row | None]
-) -> ParsedRows[Row]:
+    sheet: Sheet, mapping: ColumnMapping, parse_record: Callable[[Record], RowT | None]
+) -> ParsedRows[RowT]:
     """Parse the rows below the header. `parse_record` returns None to skip a row."""
     headers = sheet.rows.get(mapping.header_row_number, [])
     is_comma_locale = has_comma_notation(sheet)
-    parsed: ParsedRows[Row] = ParsedRows({}, [])
+    parsed: ParsedRows[RowT] = ParsedRows({}, [])
     for row_number, cells in sheet.rows.items():
         # Printed reports repeat the header on each page.
         if row_number <= mapping.header_row_number or cells == headers:

@@ -10,7 +10,7 @@ MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 100
 
 # Non-whitespace control characters, lone surrogates, the zero-width space and the byte order mark.
-INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\ufeff]")
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\ufeff]")
 
 
 class UnreadableFileError(Exception):
@@ -48,4 +48,4 @@ def collect_rows(raw_rows: Iterable[Sequence[str]]) -> dict[int, list[str]]:
 
 def normalize_cell(text: str) -> str:
     """Return `text` as one NFC line with single spaces and no invisible characters."""
-    return " ".join(INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text)).split())
+    return " ".join(INVISIBLE_CHARACTER_PATTERN.sub("", unicodedata.normalize("NFC", text)).split())

@@ -25,7 +25,7 @@ if TYPE_CHECKING:
 
 EXCEL_ROW_COUNT = 1_048_576
 MAX_UNCOMPRESSED_BYTES = 40_000_000
-ZERO_PADDED_FORMAT = re.compile("0{2,}")
+ZERO_PADDED_FORMAT_PATTERN = re.compile("0{2,}")
 
 # openpyxl has no error type of its own for a damaged workbook.
 DAMAGED_WORKBOOK_ERRORS = (
@@ -84,7 +84,7 @@ def _format_cell(cell: ReadOnlyCell | EmptyCell) -> str:
     if isinstance(value, int | float):
         # Excel displays 15 significant digits.
         digits = f"{value:.15g}"
-        if cell.number_format and ZERO_PADDED_FORMAT.fullmatch(cell.number_format):
+        if cell.number_format and ZERO_PADDED_FORMAT_PATTERN.fullmatch(cell.number_format):
             return digits.zfill(len(cell.number_format))
         return digits
     if isinstance(value, datetime):
