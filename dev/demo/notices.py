@@ -8,7 +8,7 @@ from walkdown.domain.enums import NoticeChannel, NoticeStatus
 from walkdown.extensions import db
 from walkdown.models import CompletionNotice, Inspection, WorkOrder
 from walkdown.models.base import get_current_time
-from walkdown.services.completion_notices import (
+from walkdown.services.notices.creation import (
     create_inspection_notices,
     create_work_order_notices,
 )

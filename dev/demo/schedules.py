@@ -8,12 +8,12 @@ from uuid import UUID, uuid4
 from dev.demo.data_files import Definition
 from dev.demo.site import DemoSite
 from walkdown.domain.enums import Frequency
+from walkdown.domain.recurrence import list_due_dates
 from walkdown.extensions import db
 from walkdown.models import Occurrence, Schedule
 from walkdown.services.changes import commit_changes
-from walkdown.services.occurrences import get_recurrence
-from walkdown.services.recurrence import list_due_dates
-from walkdown.services.schedules import ScheduleValues, save_schedule
+from walkdown.services.setup.occurrences import get_recurrence
+from walkdown.services.setup.schedules import ScheduleValues, save_schedule
 
 
 @dataclass(frozen=True)

@@ -9,12 +9,17 @@ from walkdown.domain.enums import NoticeChannel, Role
 from walkdown.domain.templates import list_questions
 from walkdown.models import Tenant, User
 from walkdown.models.tenant_scope import set_current_tenant_id
-from walkdown.services.accounts import AccountValues, save_account
-from walkdown.services.groups import save_group
-from walkdown.services.interested_parties import PartyValues, save_party
-from walkdown.services.people import LoginValues, PersonValues, find_user_of_resource, save_person
-from walkdown.services.site_settings import SiteSettings, save_site_settings
-from walkdown.services.templates import publish_template
+from walkdown.services.setup.accounts import AccountValues, save_account
+from walkdown.services.setup.groups import save_group
+from walkdown.services.setup.interested_parties import PartyValues, save_party
+from walkdown.services.setup.people import (
+    LoginValues,
+    PersonValues,
+    find_user_of_resource,
+    save_person,
+)
+from walkdown.services.setup.site_settings import SiteSettings, save_site_settings
+from walkdown.services.setup.templates import publish_template
 from walkdown.services.tenants import create_tenant
 
 

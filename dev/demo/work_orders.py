@@ -14,8 +14,8 @@ from walkdown.domain.enums import PhotoOwnerType
 from walkdown.models import User
 from walkdown.models.base import get_current_time
 from walkdown.schemas.work_orders import WorkOrderMutationSchema
-from walkdown.services.comments import add_comment
-from walkdown.services.work_order_mutations import apply_mutation
+from walkdown.services.work_orders.comments import add_comment
+from walkdown.services.work_orders.mutations import apply_mutation
 
 ROUTINE_JOB_COUNT = 50
 ROUTINE_JOB_MIN_AGE_DAYS = 21

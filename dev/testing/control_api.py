@@ -14,19 +14,17 @@ from walkdown.domain.enums import Frequency, NoticeChannel, Priority, Role
 from walkdown.extensions import db
 from walkdown.models import Account, Template, User, WorkOrder
 from walkdown.models.tenant_scope import set_current_tenant_id
-from walkdown.services import (
+from walkdown.services import logins, tenants
+from walkdown.services.records import get_record
+from walkdown.services.setup import (
     accounts,
-    comments,
     groups,
     interested_parties,
-    logins,
     people,
     schedules,
     templates,
-    tenants,
-    work_order_actions,
 )
-from walkdown.services.records import get_record
+from walkdown.services.work_orders import actions, comments
 
 Json = dict[str, Any]
 
@@ -148,25 +146,25 @@ def deactivate_template(template_id: UUID) -> Json:
 
 @control_blueprint.post("/workorders")
 def create_work_order() -> Json:
-    return serialize_record(work_order_actions.create_work_order(get_supervisor(), read_values()))
+    return serialize_record(actions.create_work_order(get_supervisor(), read_values()))
 
 
 @control_blueprint.post("/workorders/<uuid:work_order_id>/edit")
 def edit_work_order(work_order_id: UUID) -> Json:
-    work_order_actions.edit_work_order(*get_action_arguments(work_order_id), read_values())
+    actions.edit_work_order(*get_action_arguments(work_order_id), read_values())
     return {}
 
 
 @control_blueprint.post("/workorders/<uuid:work_order_id>/close")
 def close_work_order(work_order_id: UUID) -> Json:
     resolution = request.json["resolution"]
-    work_order_actions.close_work_order(*get_action_arguments(work_order_id), resolution)
+    actions.close_work_order(*get_action_arguments(work_order_id), resolution)
     return {}
 
 
 @control_blueprint.post("/workorders/<uuid:work_order_id>/reopen")
 def reopen_work_order(work_order_id: UUID) -> Json:
-    work_order_actions.reopen_work_order(*get_action_arguments(work_order_id))
+    actions.reopen_work_order(*get_action_arguments(work_order_id))
     return {}
 
 

@@ -35,7 +35,7 @@ def main() -> None:
         app.register_blueprint(control_blueprint)
         logging.disable(logging.INFO)
         # Tests cause failed notices on purpose, and read the reasons from the database.
-        logging.getLogger("walkdown.services.notice_delivery").setLevel(logging.ERROR)
+        logging.getLogger("walkdown.services.notices.delivery").setLevel(logging.ERROR)
         migrate_database(app)
 
         http_server = create_http_server(app, port)

@@ -14,14 +14,14 @@ from walkdown.extensions import db
 from walkdown.models.base import get_current_time
 from walkdown.models.tenant_scope import set_current_tenant_id
 from walkdown.schemas.inspections import InspectionUploadSchema
-from walkdown.services import work_order_actions
 from walkdown.services.changes import commit_changes
-from walkdown.services.comments import add_comment
 from walkdown.services.inspections import store_inspection
 from walkdown.services.logins import create_login, hash_password
 from walkdown.services.photos import store_photo
 from walkdown.services.records import get_record
-from walkdown.services.templates import publish_template
+from walkdown.services.setup.templates import publish_template
+from walkdown.services.work_orders import actions
+from walkdown.services.work_orders.comments import add_comment
 
 PASSWORD = "a password for pytest"
 
@@ -120,7 +120,7 @@ def create_work_order(account=None, created_by=None, **overrides):
     user = created_by or get_default_user()
     account_id = overrides.get("account_id") or (account or get_default_account()).id
     values = {"title": "Repair the kitchen tap", "account_id": account_id, **overrides}
-    work_order = work_order_actions.create_work_order(user, values)
+    work_order = actions.create_work_order(user, values)
     if overrides.get("status") == WorkOrderStatus.COMPLETED:
         overrides = {
             "resolution": "Replaced the washer.",

@@ -14,7 +14,7 @@ from walkdown.extensions import db
 from walkdown.models import Tenant
 from walkdown.models.tenant_scope import set_current_tenant_id
 from walkdown.services import logins, tenants
-from walkdown.services.people import LoginValues, PersonValues, save_person
+from walkdown.services.setup.people import LoginValues, PersonValues, save_person
 from walkdown.services.site_urls import build_site_url
 
 HOST_NAME_LABEL_PATTERN = re.compile(r"[a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?")

@@ -12,7 +12,7 @@ from walkdown.extensions import db
 from walkdown.services.changes import commit_changes
 from walkdown.services.counters import CHANGE_COUNTER, get_counter_value
 from walkdown.services.records import lock_record_id
-from walkdown.services.work_order_revisions import WorkOrderChange, insert_work_order
+from walkdown.services.work_orders.revisions import WorkOrderChange, insert_work_order
 
 CHILD_UPLOADS = {
     "comment": lambda client, id: upload_json(client, "/comments", build_comment_payload(id)),

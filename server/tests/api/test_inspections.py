@@ -4,7 +4,7 @@ from tests.factories import build_question, create_inspection, create_template, 
 from tests.payloads import build_inspection_payload, create_id
 from tests.sync_helpers import get_invalid_fields, upload_json
 from walkdown.models import Inspection
-from walkdown.services.templates import set_template_active
+from walkdown.services.setup.templates import set_template_active
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from tests.payloads import (
 )
 from tests.sync_helpers import upload_json, upload_photo
 from walkdown.models import CompletionNotice
-from walkdown.services.work_order_actions import (
+from walkdown.services.work_orders.actions import (
     close_work_order,
     edit_work_order,
     reopen_work_order,

@@ -10,7 +10,7 @@ from tests.notices.steps import close_work_order
 from walkdown.domain.enums import NoticeEvent, WorkOrderStatus
 from walkdown.extensions import db
 from walkdown.models import CompletionNotice
-from walkdown.services.completion_notices import create_work_order_notices
+from walkdown.services.notices.creation import create_work_order_notices
 
 
 def list_notice_events():

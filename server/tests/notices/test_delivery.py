@@ -13,8 +13,8 @@ from tests.notices.steps import (
 from walkdown import mail
 from walkdown.domain.enums import NoticeStatus
 from walkdown.models.base import get_current_time
-from walkdown.services.completion_notices import resend_notice
-from walkdown.services.notice_delivery import (
+from walkdown.services.notices.creation import resend_notice
+from walkdown.services.notices.delivery import (
     MAX_ATTEMPT_COUNT,
     NoticeDeliveryError,
     send_test_message,

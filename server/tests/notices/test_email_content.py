@@ -21,8 +21,8 @@ from tests.notices.steps import (
     get_text_part,
     run_periodic_delivery,
 )
-from walkdown.services.notice_emails import MAX_INLINE_PHOTOS, MAX_LISTED_FAILURES
-from walkdown.services.work_order_actions import reopen_work_order
+from walkdown.services.notices.emails import MAX_INLINE_PHOTOS, MAX_LISTED_FAILURES
+from walkdown.services.work_orders.actions import reopen_work_order
 
 pytestmark = pytest.mark.usefixtures("email_party")
 for_each_part = pytest.mark.parametrize("get_part", [get_text_part, get_html_part])

@@ -4,7 +4,7 @@ from tests.factories import build_question, build_template_content, list_records
 from walkdown.domain.templates import list_questions
 from walkdown.errors import ValidationFailedError
 from walkdown.models import TemplateVersion
-from walkdown.services.templates import publish_template, validate_template_content
+from walkdown.services.setup.templates import publish_template, validate_template_content
 
 
 def validate_question(question):

@@ -8,7 +8,7 @@ from tests.sync_helpers import download_cursor, download_items, list_values, upl
 from walkdown.domain.enums import WorkOrderStatus
 from walkdown.errors import NotFoundError, StaleWorkOrderError, ValidationFailedError
 from walkdown.models import CompletionNotice
-from walkdown.services.work_order_actions import (
+from walkdown.services.work_orders.actions import (
     close_work_order,
     create_work_order,
     edit_work_order,

@@ -4,7 +4,7 @@ from walkdown.api.blueprint import ApiBlueprint
 from walkdown.api.tokens import get_current_login, require_access_token
 from walkdown.schemas.base import UploadResultSchema
 from walkdown.schemas.comments import CommentUploadSchema
-from walkdown.services.comments import add_comment
+from walkdown.services.work_orders.comments import add_comment
 
 blueprint = ApiBlueprint("comments", __name__, description="Comments on work orders")
 blueprint.before_request(require_access_token)

@@ -13,7 +13,7 @@ from walkdown.schemas.work_orders import (
     WorkOrderMutationSchema,
 )
 from walkdown.services.downloads import get_work_order_item
-from walkdown.services.work_order_mutations import apply_mutation, find_mutation_revision
+from walkdown.services.work_orders.mutations import apply_mutation, find_mutation_revision
 
 KEY_SCHEMA = MutationKeySchema()
 MUTATION_SCHEMA = WorkOrderMutationSchema()

@@ -25,7 +25,7 @@ from walkdown.models import (
 )
 from walkdown.models.base import get_current_time
 from walkdown.services.changes import commit_changes
-from walkdown.services.completion_notices import create_inspection_notices
+from walkdown.services.notices.creation import create_inspection_notices
 from walkdown.services.records import find_locked_record, get_referenced_record
 
 

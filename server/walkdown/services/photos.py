@@ -15,10 +15,10 @@ from walkdown.extensions import db
 from walkdown.models import Photo, User
 from walkdown.models.base import get_current_time
 from walkdown.services.changes import commit_changes
-from walkdown.services.completion_notices import release_notices_waiting_for_photo
+from walkdown.services.notices.creation import release_notices_waiting_for_photo
 from walkdown.services.photo_files import get_photo_path, write_photo_files
 from walkdown.services.records import find_locked_record, get_record, lock_record_id
-from walkdown.services.work_order_revisions import mark_work_order_changed
+from walkdown.services.work_orders.revisions import mark_work_order_changed
 
 
 def store_photo(

@@ -5,7 +5,7 @@ from uuid import UUID
 from celery import shared_task
 
 from walkdown.models.tenant_scope import tenant_scope
-from walkdown.services import occurrences
+from walkdown.services.setup import occurrences
 from walkdown.services.tenants import list_tenants
 
 

@@ -7,7 +7,7 @@ from tests.console.pages import get_text, list_field_errors, list_texts
 from tests.factories import list_records
 from tests.imports.spreadsheets import build_workbook, serialize_workbook
 from walkdown.models import Account, TemplateDraft
-from walkdown.services.templates import publish_template
+from walkdown.services.setup.templates import publish_template
 
 ACCOUNTS_CSV = b"Site ID,Building\n007,Depot\n008,Gym\n"
 

@@ -8,7 +8,7 @@ from tests.factories import create_template, create_tenant, create_user, list_re
 from walkdown.console.setup.draft_schema import MAX_DRAFT_ITEM_COUNT
 from walkdown.domain.templates import list_questions
 from walkdown.models import Template, TemplateDraft, TemplateVersion
-from walkdown.services.template_drafts import save_draft
+from walkdown.services.setup.template_drafts import save_draft
 
 
 def build_content(name="Roof check", **question_values):

@@ -8,7 +8,7 @@ from flask.typing import ResponseReturnValue
 from walkdown.console.request_arguments import build_list_url, get_page_number, get_search_text
 from walkdown.domain.enums import NoticeStatus
 from walkdown.models import CompletionNotice
-from walkdown.services import completion_notices
+from walkdown.services.notices import creation
 from walkdown.services.records import get_record
 from walkdown.services.review import notice_lists
 
@@ -30,6 +30,6 @@ def list_notices() -> str:
 @blueprint.post("/<uuid:notice_id>/resend")
 def resend_notice(notice_id: UUID) -> ResponseReturnValue:
     notice = get_record(CompletionNotice, notice_id)
-    completion_notices.resend_notice(notice)
+    creation.resend_notice(notice)
     flash(f"The notice to {notice.interested_party.name} is being sent again.")
     return redirect(build_list_url(".list_notices", page=request.args.get("page")))

@@ -15,10 +15,10 @@ from walkdown.domain.enums import WorkOrderStatus
 from walkdown.domain.limits import MAX_TITLE_LENGTH
 from walkdown.errors import StaleWorkOrderError, ValidationFailedError
 from walkdown.models import Account, Answer, WorkOrder
-from walkdown.services import work_order_actions
 from walkdown.services.records import get_record
 from walkdown.services.review.stale_edits import rebase_values
 from walkdown.services.review.work_order_history import list_history
+from walkdown.services.work_orders import actions
 
 EDIT_TEMPLATE = "console/work_orders/edit.html"
 CLOSE_TEMPLATE = "console/work_orders/close.html"
@@ -38,7 +38,7 @@ def create_work_order() -> ResponseReturnValue:
                 source_question_id=answer.question_id,
                 source_template_id=answer.inspection.template_id,
             )
-        work_order = work_order_actions.create_work_order(get_user(), values)
+        work_order = actions.create_work_order(get_user(), values)
         flash(f"{work_order.display_number} created.")
         return redirect_to_work_order(work_order.id)
     return render_form(EDIT_TEMPLATE, form, answer=answer)
@@ -53,7 +53,7 @@ def edit_work_order(work_order_id: UUID) -> ResponseReturnValue:
     elif form.validate():
         base_version, values = form.data["base_version"], form.get_values()
         try:
-            work_order_actions.edit_work_order(get_user(), work_order_id, base_version, values)
+            actions.edit_work_order(get_user(), work_order_id, base_version, values)
         except StaleWorkOrderError:
             form.set_values(rebase_values(work_order, base_version, values))
             return _render_stale_form(EDIT_TEMPLATE, form, work_order)
@@ -74,7 +74,7 @@ def close_work_order(work_order_id: UUID) -> ResponseReturnValue:
     elif form.validate():
         try:
             store_uploaded_photos(work_order_id)
-            work_order_actions.close_work_order(
+            actions.close_work_order(
                 get_user(), work_order_id, form.data["base_version"], form.data["resolution"]
             )
         except StaleWorkOrderError:

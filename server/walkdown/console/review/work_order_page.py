@@ -12,9 +12,9 @@ from walkdown.console.review.photos import store_uploaded_photos
 from walkdown.console.review.work_order_forms import AssignForm, CommentForm, VersionedForm
 from walkdown.errors import StaleWorkOrderError, ValidationFailedError
 from walkdown.models import WorkOrder
-from walkdown.services import comments, work_order_actions
 from walkdown.services.records import get_record
 from walkdown.services.review.work_order_history import list_history
+from walkdown.services.work_orders import actions, comments
 
 blueprint = Blueprint("work_order_page", __name__, url_prefix="/work-orders/<uuid:work_order_id>")
 
@@ -44,7 +44,7 @@ def assign_work_order(work_order_id: UUID) -> ResponseReturnValue:
         flash(UNKNOWN_ASSIGNEE_MESSAGE, "error")
         return redirect_to_work_order(work_order_id)
     try:
-        work_order_actions.edit_work_order(
+        actions.edit_work_order(
             get_user(), work_order_id, form.data["base_version"], form.get_values()
         )
         flash("Assignment saved.")
@@ -57,7 +57,7 @@ def assign_work_order(work_order_id: UUID) -> ResponseReturnValue:
 def reopen_work_order(work_order_id: UUID) -> ResponseReturnValue:
     try:
         base_version = VersionedForm().data["base_version"]
-        work_order_actions.reopen_work_order(get_user(), work_order_id, base_version)
+        actions.reopen_work_order(get_user(), work_order_id, base_version)
         flash("Work order reopened.")
     except (StaleWorkOrderError, ValidationFailedError) as error:
         flash(f"The work order was not reopened. {error.message}", "error")

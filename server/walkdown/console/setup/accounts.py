@@ -8,9 +8,9 @@ from walkdown.console.setup.fields import GroupField, catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.domain.limits import MAX_ACCOUNT_CODE_LENGTH, MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
 from walkdown.models import Account
-from walkdown.services import setup_lists
-from walkdown.services.accounts import AccountValues, save_account, set_account_active
 from walkdown.services.records import get_record
+from walkdown.services.setup import lists
+from walkdown.services.setup.accounts import AccountValues, save_account, set_account_active
 
 blueprint = Blueprint("accounts", __name__, url_prefix="/accounts")
 
@@ -31,7 +31,7 @@ class AccountForm(ConsoleForm):
 @blueprint.get("")
 def list_accounts() -> ResponseReturnValue:
     query = get_list_query()
-    page = setup_lists.list_accounts(query)
+    page = lists.list_accounts(query)
     return render_template("setup/account_list.html", query=query, page=page)
 
 

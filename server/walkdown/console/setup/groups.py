@@ -7,8 +7,8 @@ from walkdown.console.fields import ConsoleForm, TextField, limit_length, render
 from walkdown.console.setup.fields import catch_field_errors
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import Group
-from walkdown.services.groups import list_group_summaries, save_group, set_group_active
 from walkdown.services.records import get_record
+from walkdown.services.setup.groups import list_group_summaries, save_group, set_group_active
 
 blueprint = Blueprint("groups", __name__, url_prefix="/groups")
 

@@ -1,7 +1,7 @@
 from flask import request
 
 from walkdown.console.request_arguments import get_page_number, get_search_text
-from walkdown.services.setup_lists import ListQuery
+from walkdown.services.setup.lists import ListQuery
 
 ACTIVE_BY_STATUS = {"active": True, "inactive": False}
 

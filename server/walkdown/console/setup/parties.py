@@ -7,10 +7,10 @@ from walkdown.console.fields import render_form
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.console.setup.party_form import PartyForm
 from walkdown.models import InterestedParty
-from walkdown.services import setup_lists
-from walkdown.services.interested_parties import save_party, set_party_active
-from walkdown.services.notice_delivery import NoticeDeliveryError, send_test_message
+from walkdown.services.notices.delivery import NoticeDeliveryError, send_test_message
 from walkdown.services.records import get_record
+from walkdown.services.setup import lists
+from walkdown.services.setup.interested_parties import save_party, set_party_active
 
 blueprint = Blueprint("parties", __name__, url_prefix="/parties")
 
@@ -18,7 +18,7 @@ blueprint = Blueprint("parties", __name__, url_prefix="/parties")
 @blueprint.get("")
 def list_parties() -> ResponseReturnValue:
     query = get_list_query()
-    page = setup_lists.list_parties(query)
+    page = lists.list_parties(query)
     return render_template("setup/party_list.html", query=query, page=page)
 
 

@@ -13,7 +13,7 @@ from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_addres
 from walkdown.domain.enums import NoticeChannel
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import InterestedParty
-from walkdown.services.interested_parties import PartyValues
+from walkdown.services.setup.interested_parties import PartyValues
 
 CHANNEL_LABELS: dict[str, str] = {NoticeChannel.EMAIL: "Email", NoticeChannel.SMS: "SMS"}
 ADDRESS_FIELD_NAMES = {NoticeChannel.EMAIL: "email_address", NoticeChannel.SMS: "phone_number"}

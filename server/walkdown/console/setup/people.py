@@ -11,8 +11,8 @@ from walkdown.console.setup.person_form import ROLE_LABELS, PersonForm
 from walkdown.domain.enums import Role
 from walkdown.errors import ValidationFailedError
 from walkdown.models import Resource
-from walkdown.services import people, setup_lists
 from walkdown.services.records import get_record
+from walkdown.services.setup import lists, people
 
 blueprint = Blueprint("people", __name__, url_prefix="/people")
 
@@ -20,7 +20,7 @@ blueprint = Blueprint("people", __name__, url_prefix="/people")
 @blueprint.get("")
 def list_people() -> ResponseReturnValue:
     query = get_list_query()
-    page = setup_lists.list_people(query)
+    page = lists.list_people(query)
     return render_template(
         "setup/person_list.html", query=query, page=page, role_labels=ROLE_LABELS
     )

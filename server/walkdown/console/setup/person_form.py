@@ -12,7 +12,7 @@ from walkdown.console.setup.fields import GroupField
 from walkdown.domain.enums import Role
 from walkdown.domain.limits import MAX_NAME_LENGTH, MAX_USERNAME_LENGTH
 from walkdown.models import Resource, User
-from walkdown.services.people import LoginValues, PersonValues
+from walkdown.services.setup.people import LoginValues, PersonValues
 
 ROLE_LABELS: dict[str, str] = {
     Role.FIELD_WORKER: "Field worker",

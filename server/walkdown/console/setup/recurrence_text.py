@@ -2,7 +2,7 @@
 
 from walkdown.domain.enums import Frequency
 from walkdown.domain.formatting import format_day
-from walkdown.services.recurrence import Recurrence
+from walkdown.domain.recurrence import Recurrence
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 SHORT_WEEKDAY_NAMES = [name[:3] for name in WEEKDAY_NAMES]

@@ -13,10 +13,10 @@ from walkdown.console.fields import (
 from walkdown.console.setup.fields import parse_optional_id
 from walkdown.console.setup.recurrence_text import SHORT_WEEKDAY_NAMES
 from walkdown.domain.enums import Frequency
+from walkdown.domain.recurrence import Recurrence
 from walkdown.models import Schedule
 from walkdown.services.choices import list_all_templates
-from walkdown.services.recurrence import Recurrence
-from walkdown.services.schedules import ScheduleValues
+from walkdown.services.setup.schedules import ScheduleValues
 
 
 class RecurrenceForm(ConsoleForm):

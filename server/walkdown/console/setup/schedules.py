@@ -13,14 +13,14 @@ from walkdown.console.setup.recurrence_text import describe_recurrence
 from walkdown.console.setup.schedule_form import RecurrenceForm, ScheduleForm
 from walkdown.domain.formatting import format_day
 from walkdown.domain.limits import MAX_ACCOUNTS_PER_SCHEDULE
+from walkdown.domain.recurrence import list_next_due_dates
 from walkdown.models import Schedule
-from walkdown.services import setup_lists
-from walkdown.services.accounts import list_active_accounts
-from walkdown.services.groups import list_group_summaries
-from walkdown.services.occurrences import get_recurrence
 from walkdown.services.records import get_record
-from walkdown.services.recurrence import list_next_due_dates
-from walkdown.services.schedules import (
+from walkdown.services.setup import lists
+from walkdown.services.setup.accounts import list_active_accounts
+from walkdown.services.setup.groups import list_group_summaries
+from walkdown.services.setup.occurrences import get_recurrence
+from walkdown.services.setup.schedules import (
     TOO_MANY_ACCOUNTS_MESSAGE,
     save_schedule,
     set_schedule_active,
@@ -44,7 +44,7 @@ def get_next_due_date(schedule: Schedule) -> date:
 @blueprint.get("")
 def list_schedules() -> ResponseReturnValue:
     query = get_list_query()
-    page = setup_lists.list_schedules(query)
+    page = lists.list_schedules(query)
     return render_template("setup/schedule_list.html", query=query, page=page)
 
 

@@ -8,7 +8,7 @@ from walkdown.console.access import get_tenant
 from walkdown.console.fields import ConsoleForm, TextField, limit_length, render_form, require_value
 from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_address
 from walkdown.domain.limits import MAX_NAME_LENGTH
-from walkdown.services.site_settings import SiteSettings, save_site_settings
+from walkdown.services.setup.site_settings import SiteSettings, save_site_settings
 from walkdown.services.tenants import list_time_zone_names
 
 MAX_URL_LENGTH = 2_000

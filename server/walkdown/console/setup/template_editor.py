@@ -14,8 +14,8 @@ from walkdown.console.setup.draft_schema import DraftRequestSchema
 from walkdown.console.setup.question_types import QUESTION_TYPE_LABELS
 from walkdown.console.template_helpers import format_local_day
 from walkdown.errors import ValidationFailedError
-from walkdown.services import template_drafts
-from walkdown.services.template_drafts import Content, EditableTemplate, StaleDraftError
+from walkdown.services.setup import template_drafts
+from walkdown.services.setup.template_drafts import Content, EditableTemplate, StaleDraftError
 
 LIST_ENDPOINT = "console.setup.templates.list_templates"
 

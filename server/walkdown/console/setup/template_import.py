@@ -13,7 +13,7 @@ from walkdown.services.imports.template_rows import (
     build_template_content,
     parse_question_rows,
 )
-from walkdown.services.template_drafts import create_draft
+from walkdown.services.setup.template_drafts import create_draft
 
 TEMPLATE_IMPORT = import_wizard.ImportKind(
     name="templates",

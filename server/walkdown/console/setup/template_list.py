@@ -6,10 +6,10 @@ from flask.typing import ResponseReturnValue
 from walkdown.console.access import get_user
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.models import Template
-from walkdown.services import setup_lists
 from walkdown.services.records import get_record
-from walkdown.services.template_drafts import create_draft_copy, get_editable_template
-from walkdown.services.templates import set_template_active
+from walkdown.services.setup import lists
+from walkdown.services.setup.template_drafts import create_draft_copy, get_editable_template
+from walkdown.services.setup.templates import set_template_active
 
 blueprint = Blueprint("templates", __name__, url_prefix="/templates")
 
@@ -17,7 +17,7 @@ blueprint = Blueprint("templates", __name__, url_prefix="/templates")
 @blueprint.get("")
 def list_templates() -> ResponseReturnValue:
     query = get_list_query()
-    page = setup_lists.list_templates(query)
+    page = lists.list_templates(query)
     return render_template("setup/template_list.html", query=query, page=page)
 
 

@@ -12,8 +12,8 @@ from sqlalchemy.dialects.postgresql import insert
 from walkdown.extensions import db
 from walkdown.models import Account, Group
 from walkdown.services.imports.account_rows import ADDRESS_KEYS, AccountRow
-from walkdown.services.occurrences import generate_occurrences
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
+from walkdown.services.setup.occurrences import generate_occurrences
 
 IMPORTED_COLUMNS = (Account.name, Account.code, Account.address, Account.group_id, Account.active)
 

@@ -11,13 +11,13 @@ from sqlalchemy.orm import selectinload
 from walkdown.domain.periods import Period
 from walkdown.extensions import db
 from walkdown.models import Inspection, Occurrence, WorkOrder
-from walkdown.services.occurrences import WAS_DUE
 from walkdown.services.review import inspection_statistics as statistics
 from walkdown.services.review.work_order_lists import (
     WorkOrderFilter,
     WorkOrderView,
     count_work_orders_by_view,
 )
+from walkdown.services.setup.occurrences import WAS_DUE
 
 RECENT_ACTIVITY_LENGTH = 6
 

@@ -1,4 +1,4 @@
-"""Creates completion notices in the transaction of the completion that they report."""
+"""Creates notices in the transaction of the completion that they report, and queues them."""
 
 from collections.abc import Sequence
 from uuid import UUID, uuid4

@@ -11,8 +11,8 @@ from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
 from walkdown.models import Schedule
 from walkdown.services.changes import commit_changes
-from walkdown.services.occurrences import update_occurrences
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
+from walkdown.services.setup.occurrences import update_occurrences
 
 TOO_MANY_ACCOUNTS_MESSAGE = (
     f"A schedule covers up to {MAX_ACCOUNTS_PER_SCHEDULE} accounts. Use several schedules for more."

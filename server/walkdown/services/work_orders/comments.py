@@ -9,7 +9,7 @@ from walkdown.models import Comment, User
 from walkdown.models.base import get_current_time
 from walkdown.services.changes import commit_changes
 from walkdown.services.records import insert_if_absent, lock_record_id
-from walkdown.services.work_order_revisions import mark_work_order_changed
+from walkdown.services.work_orders.revisions import mark_work_order_changed
 
 
 def add_comment(

@@ -10,12 +10,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Date, and_, func, literal, not_, or_, select, true, update
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
+from walkdown.domain.recurrence import Recurrence, list_due_dates
 from walkdown.extensions import db
 from walkdown.models import Account, Occurrence, Schedule, Template
 from walkdown.services.changes import commit_changes
 from walkdown.services.records import get_record
-from walkdown.services.recurrence import Recurrence, list_due_dates
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
 from walkdown.services.tenants import get_current_tenant
 
 STORED_PERIOD = timedelta(days=60)

@@ -16,9 +16,9 @@ from walkdown.domain.enums import Frequency
 from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
 from walkdown.models import Occurrence
-from walkdown.services.accounts import set_account_active
-from walkdown.services.occurrences import WAS_DUE, generate_occurrences
-from walkdown.services.schedules import ScheduleValues, save_schedule, set_schedule_active
+from walkdown.services.setup.accounts import set_account_active
+from walkdown.services.setup.occurrences import WAS_DUE, generate_occurrences
+from walkdown.services.setup.schedules import ScheduleValues, save_schedule, set_schedule_active
 
 NOW = datetime(2027, 3, 1, 20, tzinfo=UTC)
 TODAY = NOW.date()

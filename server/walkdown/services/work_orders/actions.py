@@ -10,7 +10,7 @@ from walkdown.errors import NotFoundError, StaleWorkOrderError, ValidationFailed
 from walkdown.models import User, WorkOrder
 from walkdown.services.changes import commit_changes
 from walkdown.services.records import find_locked_record
-from walkdown.services.work_order_revisions import (
+from walkdown.services.work_orders.revisions import (
     WorkOrderChange,
     insert_work_order,
     update_work_order,

@@ -16,7 +16,7 @@ from walkdown.services.logins import (
     revoke_user_logins,
     set_password,
 )
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
 
 
 @dataclass(frozen=True)

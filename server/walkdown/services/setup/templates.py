@@ -13,9 +13,9 @@ from walkdown.models import Template, TemplateVersion
 from walkdown.models.base import get_current_time
 from walkdown.schemas.template_content import TemplateContentSchema
 from walkdown.services.changes import commit_changes
-from walkdown.services.occurrences import generate_occurrences
 from walkdown.services.records import find_locked_record
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
+from walkdown.services.setup.occurrences import generate_occurrences
 
 
 def validate_template_content(content: Mapping[str, Any]) -> dict[str, Any]:

@@ -8,7 +8,7 @@ from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
 from walkdown.models import Account, Group, Resource
 from walkdown.services.changes import commit_changes
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
 
 
 @dataclass(frozen=True)

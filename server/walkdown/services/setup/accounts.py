@@ -9,8 +9,8 @@ from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
 from walkdown.models import Account
 from walkdown.services.changes import commit_changes
-from walkdown.services.occurrences import generate_occurrences
-from walkdown.services.setup_lock import lock_site_setup
+from walkdown.services.setup.lock import lock_site_setup
+from walkdown.services.setup.occurrences import generate_occurrences
 
 
 @dataclass(frozen=True)

@@ -13,8 +13,8 @@ from walkdown.extensions import db
 from walkdown.mail import SiteMessage, send_message
 from walkdown.models import CompletionNotice, InterestedParty, Photo, Tenant
 from walkdown.models.base import get_current_time
-from walkdown.services.notice_emails import build_notice_email, build_test_email
-from walkdown.services.notice_sms import build_notice_sms, build_test_sms
+from walkdown.services.notices.emails import build_notice_email, build_test_email
+from walkdown.services.notices.sms import build_notice_sms, build_test_sms
 from walkdown.services.tenants import get_current_tenant
 
 PHOTO_TIMEOUT = timedelta(minutes=15)

@@ -31,8 +31,8 @@ from walkdown.models import (
 )
 from walkdown.models.base import get_current_time
 from walkdown.schemas.base import convert_to_camel_case
-from walkdown.services.completion_notices import create_work_order_notices
 from walkdown.services.counters import WORK_ORDER_COUNTER, increment_counter
+from walkdown.services.notices.creation import create_work_order_notices
 from walkdown.services.records import get_referenced_record
 
 REFERENCED_MODELS: dict[str, type[TenantModel]] = {

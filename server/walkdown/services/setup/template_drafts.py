@@ -17,7 +17,7 @@ from walkdown.extensions import db
 from walkdown.models import Template, TemplateDraft, TemplateVersion, User
 from walkdown.models.base import get_current_time
 from walkdown.services.records import find_record, lock_record_id
-from walkdown.services.templates import publish_template, validate_template_content
+from walkdown.services.setup.templates import publish_template, validate_template_content
 
 Content = dict[str, Any]
 

@@ -13,7 +13,7 @@ from walkdown.extensions import db
 from walkdown.models import Comment, Revision, User, WorkOrder
 from walkdown.services.changes import commit_changes
 from walkdown.services.records import find_locked_record
-from walkdown.services.work_order_revisions import (
+from walkdown.services.work_orders.revisions import (
     WorkOrderChange,
     insert_work_order,
     mark_work_order_changed,

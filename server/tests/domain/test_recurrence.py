@@ -1,7 +1,7 @@
 from datetime import date
 
 from walkdown.domain.enums import Frequency
-from walkdown.services.recurrence import Recurrence, list_due_dates, list_next_due_dates
+from walkdown.domain.recurrence import Recurrence, list_due_dates, list_next_due_dates
 
 
 def list_first_dates(frequency, start_text, count, weekdays=()):

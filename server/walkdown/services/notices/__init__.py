@@ -1,0 +1,1 @@
+"""Completion notices: creating, composing and delivering them."""

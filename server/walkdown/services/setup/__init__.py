@@ -1,0 +1,1 @@
+"""The master data that a site's admins manage."""

@@ -1,0 +1,1 @@
+"""Changes to work orders, from phones and from the console."""
