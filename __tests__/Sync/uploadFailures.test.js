@@ -169,7 +169,7 @@ test('five consecutive timeouts stop the run and mark no record', async () => {
   await createLocalWorkOrders(12);
   phone.proxy.addRule({ method: 'POST', fault: neverRespond });
 
-  const outcome = await syncUntilRequestsTimeOut(5);
+  const outcome = await syncUntilRequestsTimeOut(10);
 
   expect(outcome).toMatchObject({
     result: 'failed',
@@ -191,7 +191,7 @@ test('an unreachable site stops a run of 200 records after its first requests', 
     result: 'failed',
     errorCode: 'site_unreachable',
   });
-  expect(phone.proxy.listRequests()).toHaveLength(5);
+  expect(phone.proxy.listRequests()).toHaveLength(10);
   expect(await listPending()).toMatchObject(
     Array(200).fill({ syncError: null }),
   );

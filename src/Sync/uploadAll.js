@@ -11,7 +11,9 @@ import { uploadInspection } from './uploadInspection';
 import { uploadPhoto } from './uploadPhoto';
 import { uploadWorkOrder } from './uploadWorkOrder';
 
-const MAX_CONCURRENT_UPLOADS = 5;
+// A JSON record spends its time on the round trip, whereas a few photos already fill the link.
+const MAX_CONCURRENT_RECORDS = 10;
+const MAX_CONCURRENT_PHOTOS = 5;
 const MAX_CONSECUTIVE_TIMEOUTS = 5;
 
 const UPLOAD_STEPS = [
@@ -20,6 +22,7 @@ const UPLOAD_STEPS = [
     uploadType: 'photo',
     entity: 'photos',
     upload: uploadPhoto,
+    concurrency: MAX_CONCURRENT_PHOTOS,
   },
   {
     name: 'comments',
@@ -85,7 +88,7 @@ const runUploadStep = async (context, state, step) => {
     upload =>
       !upload.isRejected || context.shouldRetryRejected(upload.recordId),
   );
-  const limitConcurrency = pLimit(MAX_CONCURRENT_UPLOADS);
+  const limitConcurrency = pLimit(step.concurrency ?? MAX_CONCURRENT_RECORDS);
   let completedCount = 0;
   const reportProgress = () =>
     context.onProgress({
