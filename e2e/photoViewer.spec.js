@@ -18,33 +18,16 @@ const openViewer = async (openPhone, photoCount) => {
   return { phone, image };
 };
 
-/** Moves one finger for each `[startX, endX]` in `paths`, across the middle of the screen. */
-const dragFingers = async (page, paths) => {
-  const stepCount = 10;
-  const devTools = await page.context().newCDPSession(page);
-  for (let step = 0; step <= stepCount; step += 1) {
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: paths.map(([startX, endX], id) => ({
-        id,
-        x: startX + ((endX - startX) * step) / stepCount,
-        y: 420,
-      })),
-    });
-  }
-  await devTools.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-};
-
 test('a pinch zooms the photo', async ({ openPhone }) => {
   const { phone, image } = await openViewer(openPhone, 1);
+  const devTools = await phone.context().newCDPSession(phone);
 
-  await dragFingers(phone, [
-    [170, 60],
-    [220, 330],
-  ]);
+  await devTools.send('Input.synthesizePinchGesture', {
+    gestureSourceType: 'touch',
+    x: 195,
+    y: 420,
+    scaleFactor: 3,
+  });
 
   await expect
     .poll(async () => (await image.boundingBox()).width)
@@ -54,7 +37,10 @@ test('a pinch zooms the photo', async ({ openPhone }) => {
 test('a swipe shows the next photo', async ({ openPhone }) => {
   const { phone } = await openViewer(openPhone, 2);
 
-  await dragFingers(phone, [[330, 60]]);
+  await phone.mouse.move(330, 420);
+  await phone.mouse.down();
+  await phone.mouse.move(60, 420, { steps: 10 });
+  await phone.mouse.up();
 
   await expect(
     phone.getByRole('heading', { name: 'Photo 2 of 2' }),

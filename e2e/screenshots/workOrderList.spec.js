@@ -21,7 +21,7 @@ test('work order list with filters and search', async ({ openPhone }) => {
   await captureScreen(phone, 'work-order-list');
 
   await selectFilter(phone, 'Completed');
-  await phone.getByText('No completed work to sync').waitFor();
+  await phone.getByText('None waiting to sync').waitFor();
   await captureScreen(phone, 'work-order-list-empty-filter');
 
   await search(phone, 'library');
@@ -41,6 +41,7 @@ test('work order list offline', async ({ openPhone }) => {
   await openWorkOrder(phone, LEAK_TITLE);
   await getButton(phone, 'Start').click();
   await getButton(phone, 'Back').click();
+  await getWorkOrderCard(phone, LEAK_TITLE).getByText('Not synced').waitFor();
   await captureScreen(phone, 'work-order-list-offline');
 });
 

@@ -23,11 +23,18 @@ const WorkOrderListScreen = ({ navigation }) => {
   const listProps = usePagedList(
     useListWorkOrdersInfiniteQuery({ filter, searchText }),
   );
-  const { data: countsByFilter = {} } = useCountWorkOrdersQuery({ searchText });
+  const countQuery = useCountWorkOrdersQuery({ searchText });
+  const countsByFilter = countQuery.data ?? {};
+  const error = listProps.error ?? countQuery.error;
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [filter, searchText]);
+
+  const retryQueries = () => {
+    listProps.onRetry();
+    countQuery.refetch();
+  };
 
   const renderWorkOrder = useCallback(
     ({ item }) => (
@@ -64,6 +71,9 @@ const WorkOrderListScreen = ({ navigation }) => {
       <List
         {...listProps}
         ref={listRef}
+        isLoading={listProps.isLoading || countQuery.isLoading}
+        error={error}
+        onRetry={retryQueries}
         extraData={today}
         keyExtractor={getWorkOrderKey}
         renderItem={renderWorkOrder}
@@ -77,11 +87,13 @@ const WorkOrderListScreen = ({ navigation }) => {
         searchText={countsByFilter.all > 0 ? '' : searchText}
         hasFloatingButton
       />
-      <FloatingButton
-        title="New"
-        aria-label="New work order"
-        onPress={() => navigation.navigate('WorkOrderEdit')}
-      />
+      {!error && (
+        <FloatingButton
+          title="New"
+          aria-label="New work order"
+          onPress={() => navigation.navigate('WorkOrderEdit')}
+        />
+      )}
     </Screen>
   );
 };

@@ -26,14 +26,13 @@ const EMPTY_STATE_BY_FILTER = {
   },
   completed: {
     icon: 'cloud-done-outline',
-    title: 'No completed work to sync',
+    title: 'None waiting to sync',
     message: 'Work orders that you close stay here until they reach the site.',
   },
   all: {
     icon: 'build-outline',
     title: 'No work orders yet',
-    message:
-      "Tap New to report something that needs fixing. You don't need a connection.",
+    message: 'Tap New to report something that needs fixing.',
   },
 };
 
