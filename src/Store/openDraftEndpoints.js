@@ -7,9 +7,10 @@ import localApi, { createQueryFn } from './localApi';
 
 const openDraftApi = localApi.injectEndpoints({
   endpoints: build => ({
-    // With no tags, this query is not repeated and keeps the value that it had at launch.
+    // With no tags, this query is not repeated and keeps its value until the list unmounts.
     getInterruptedDraftId: build.query({
       queryFn: createQueryFn(({ database }) => getOpenDraftId(database)),
+      keepUnusedDataFor: 0,
     }),
     markDraftOpen: build.mutation({
       queryFn: createQueryFn(({ database }, id) =>

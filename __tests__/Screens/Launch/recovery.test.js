@@ -1,4 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import * as QuestionFrameModule from '../../../src/Screens/Inspections/Question/QuestionFrame';
+import {
+  answerQuestion,
+  EXIT_QUESTION,
+  showDraft,
+} from '../../support/inspectionSteps';
 import {
   showTwoPendingRecords,
   waitForPendingCount,
@@ -8,6 +14,7 @@ import { openTab, pressButton } from '../../support/shellSteps';
 
 afterEach(() => {
   console.error.mockRestore?.();
+  QuestionFrameModule.default.mockRestore?.();
 });
 
 test('a database that fails to open shows the recovery screen and keeps its records', async () => {
@@ -38,4 +45,19 @@ test('a render error shows the recovery screen and keeps the records', async () 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   await pressButton('Try again');
   await waitForPendingCount(2);
+});
+
+test('Try again does not reopen a draft that fails to render', async () => {
+  await showDraft();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(QuestionFrameModule, 'default').mockImplementation(() => {
+    throw new Error('QuestionFrame failed during render');
+  });
+  await answerQuestion(EXIT_QUESTION.text, 'Yes');
+
+  await pressButton('Try again');
+
+  await screen.findByText('Drafts');
+  await openTab('More');
+  expect(await screen.findByText('Contact us')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import RecoveryScreen from './RecoveryScreen';
+import RenderErrorScreen from './RenderErrorScreen';
 
 class ErrorBoundary extends Component {
   state = { error: null };
@@ -13,9 +13,7 @@ class ErrorBoundary extends Component {
       return this.props.children;
     }
     return (
-      <RecoveryScreen
-        title="Something went wrong"
-        message="That screen couldn't be shown. Your work is still saved on this phone."
+      <RenderErrorScreen
         error={this.state.error}
         onRetry={() => this.setState({ error: null })}
       />
