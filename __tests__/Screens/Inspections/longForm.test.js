@@ -6,8 +6,10 @@ import {
   answerQuestion,
   buildNumberedQuestions,
   completeInspection,
+  createWorkOrderFromAnswer,
   findQuestionCard,
   getQuestionCard,
+  leaveForm,
   queryQuestionCard,
   signInAndGoOffline,
   startInspection,
@@ -17,6 +19,7 @@ import {
 } from '../../support/inspectionSteps';
 import { addPhoto } from '../../support/photoSteps';
 import { openTab, pressButton } from '../../support/shellSteps';
+import { openWorkOrder } from '../../support/workOrderSteps';
 
 // Every render of a question's card renders its frame.
 const frameSpy = jest.spyOn(QuestionFrameModule, 'default');
@@ -116,4 +119,18 @@ test("a section's score on the result opens the answers at that section", async 
   await pressButton('South, Not scored');
 
   expect(await screen.findByText('Item 251')).toBeOnTheScreen();
+});
+
+test("a work order's link opens its inspection at the source question", async () => {
+  await showLongDraft('yesNo');
+  await jumpToSection('South');
+  await answerQuestion('Item 251', 'No');
+  await createWorkOrderFromAnswer('Item 251');
+  await leaveForm();
+  await openWorkOrder('Item 251');
+
+  await pressButton('From inspection');
+
+  const card = await findQuestionCard('Item 251');
+  expect(card.getByRole('radio', { name: 'No' })).toBeChecked();
 });

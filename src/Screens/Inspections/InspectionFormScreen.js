@@ -5,7 +5,8 @@ import DraftForm from './Form/DraftForm';
 import InspectionPlaceholder from './InspectionPlaceholder';
 
 const InspectionFormScreen = ({ route }) => {
-  const { inspectionId, sectionId } = route.params;
+  const { inspectionId, sectionId, questionId } = route.params;
+  const initialItemId = questionId ?? sectionId;
   const query = useGetInspectionQuery(inspectionId);
   const inspection = query.currentData;
 
@@ -15,11 +16,11 @@ const InspectionFormScreen = ({ route }) => {
   return (
     <PhotoProvider>
       {inspection.status === 'draft' ? (
-        <DraftForm inspection={inspection} />
+        <DraftForm inspection={inspection} initialItemId={initialItemId} />
       ) : (
         <CompletedAnswers
           inspection={inspection}
-          initialSectionId={sectionId}
+          initialItemId={initialItemId}
         />
       )}
     </PhotoProvider>

@@ -7,7 +7,7 @@ import { formatScore } from '../../../Utils/formatNumber';
 import AnswerCard from '../Question/AnswerCard';
 import QuestionList from './QuestionList';
 
-const CompletedAnswers = ({ inspection, initialSectionId }) => (
+const CompletedAnswers = ({ inspection, initialItemId }) => (
   <Screen
     title={inspection.templateName}
     subtitle={inspection.accountName}
@@ -15,7 +15,7 @@ const CompletedAnswers = ({ inspection, initialSectionId }) => (
   >
     <QuestionList
       inspection={inspection}
-      initialSectionId={initialSectionId}
+      initialItemId={initialItemId}
       header={
         <Notice
           icon="lock-closed-outline"

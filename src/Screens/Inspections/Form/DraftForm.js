@@ -12,7 +12,7 @@ import UnsavedAnswersGuard from './UnsavedAnswersGuard';
 import useOpenDraftMarker from './useOpenDraftMarker';
 
 /** The cards and progress indicators subscribe to edits themselves, so an edit does not re-render this. */
-const DraftForm = ({ inspection }) => {
+const DraftForm = ({ inspection, initialItemId }) => {
   const listRef = useRef(null);
   const menu = useSheet();
   const [wasCompletionBlocked, setWasCompletionBlocked] = useState(false);
@@ -59,6 +59,7 @@ const DraftForm = ({ inspection }) => {
         ref={listRef}
         showProgress
         inspection={inspection}
+        initialItemId={initialItemId}
         renderQuestion={renderQuestion}
       />
       <DraftMenu

@@ -27,12 +27,15 @@ const buildQuestionItems = sections =>
     })),
   ]);
 
-/** The virtualised questions under chips that jump to a section. `ref` has `scrollToQuestion(id)`. */
+/**
+ * The virtualised questions under chips that jump to a section. The list opens at the section or
+ * question `initialItemId`. `ref` has `scrollToQuestion(id)`.
+ */
 const QuestionList = ({
   inspection,
   renderQuestion,
   header,
-  initialSectionId,
+  initialItemId,
   showProgress = false,
   ref,
 }) => {
@@ -89,7 +92,7 @@ const QuestionList = ({
         disableScrollOnKeyboardHide
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
-        onLoad={initialSectionId && (() => scrollToItem(initialSectionId))}
+        onLoad={initialItemId && (() => scrollToItem(initialItemId))}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         contentContainerStyle={!hasChips && styles.belowHeader}
