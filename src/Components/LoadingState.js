@@ -3,11 +3,17 @@ import { spacing } from '../Theme/tokens';
 import Spinner from './Spinner';
 
 const LoadingState = () => (
-  <Spinner aria-label="Loading" size="large" style={styles.spinner} />
+  <Spinner
+    accessible
+    role="progressbar"
+    aria-label="Loading"
+    size="large"
+    style={styles.spinner}
+  />
 );
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1, padding: spacing.lg },
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
 });
 
 export default LoadingState;

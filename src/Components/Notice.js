@@ -1,5 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
+import useErrorAnnouncement from '../Hooks/useErrorAnnouncement';
 import { fonts, radius, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
@@ -15,6 +16,7 @@ const Notice = ({
 }) => {
   const { theme } = useTheme();
   const background = { backgroundColor: theme.colors[`${tone}Container`] };
+  useErrorAnnouncement(accessibilityProps.role === 'alert' ? message : null);
 
   return (
     <View

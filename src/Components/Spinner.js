@@ -1,10 +1,15 @@
 import { useTheme } from '@rneui/themed';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-const Spinner = ({ color = 'primary', ...indicatorProps }) => {
+// ActivityIndicator ignores `aria-*` props on phones, so they go to a View around it.
+const Spinner = ({ color = 'primary', size, ...viewProps }) => {
   const { theme } = useTheme();
 
-  return <ActivityIndicator color={theme.colors[color]} {...indicatorProps} />;
+  return (
+    <View {...viewProps}>
+      <ActivityIndicator aria-hidden color={theme.colors[color]} size={size} />
+    </View>
+  );
 };
 
 export default Spinner;

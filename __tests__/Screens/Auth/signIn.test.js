@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakePlatform } from '../../../dev/fakes/createFakePlatform';
 import {
   neverRespond,
@@ -146,4 +147,16 @@ test('a reinstalled app opens on Sign in although the keychain holds a session',
   expect(
     await screen.findByRole('heading', { name: 'Sign in' }),
   ).toBeOnTheScreen();
+});
+
+test("VoiceOver reads a field's error", async () => {
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  renderApp();
+
+  await pressButton('Sign in');
+
+  await screen.findByText('Enter your password.');
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Enter your password.', { queue: true });
 });
