@@ -1,4 +1,5 @@
 import { buildInspectionUpload } from '../../src/Repositories/inspectionUploadRepository';
+import { createId } from '../../src/Utils/createId';
 import { openTestDraft } from '../support/draftFactory';
 
 const buildAnswerUploads = async ({ database, inspectionId }) =>
@@ -33,4 +34,10 @@ test('text is trimmed and has no character that the site cannot store', async ()
   expect(await buildAnswerUploads(draft)).toMatchObject([
     { value: 'Dana', note: 'Escort' },
   ]);
+});
+
+test('an inspection that no longer exists has no upload', async () => {
+  const { database } = await openTestDraft();
+
+  expect(await buildInspectionUpload(database, createId())).toBeNull();
 });

@@ -16,9 +16,15 @@ const buildAnswerUpload = (questionId, { id, value, na, note }, photos) => ({
 const hasContent = ({ value, na, note, photoIds }) =>
   value !== null || na || note !== null || photoIds.length > 0;
 
-/** Builds the body of `POST /inspections`. Questions that were left blank are omitted. */
+/**
+ * Builds the body of `POST /inspections`, without the questions that were left blank.
+ * Returns null if the user has discarded the inspection.
+ */
 export const buildInspectionUpload = async (database, id) => {
   const inspection = await getInspection(database, id);
+  if (!inspection) {
+    return null;
+  }
   const photos = await listInspectionPhotos(database, id);
   return {
     id,
