@@ -8,6 +8,8 @@ from typing import Any, Literal
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from sqlalchemy import make_url
 
+from walkdown.connection_pool import FairQueuePool
+
 MIN_SECRET_LENGTH = 32
 DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 REDIS_TIMEOUT_SECONDS = 1
@@ -125,6 +127,7 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "REDIS_URL": settings.redis_url,
         "SQLALCHEMY_DATABASE_URI": database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
+            "poolclass": FairQueuePool,
             "pool_size": settings.database_pool_size,
             "max_overflow": settings.database_pool_size,
             "pool_pre_ping": True,
