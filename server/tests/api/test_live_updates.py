@@ -18,6 +18,7 @@ CHANGED_EVENT = {"name": "changed", "args": [], "namespace": "/"}
 @pytest.fixture(autouse=True)
 def emit_synchronously(monkeypatch):
     monkeypatch.setattr(live_updates, "Thread", SynchronousThread)
+    monkeypatch.setattr(live_updates, "ANNOUNCEMENT_DELAY_SECONDS", 0)
 
 
 class SynchronousThread(Thread):
@@ -50,6 +51,19 @@ def test_upload_emits_changed_with_no_data(connect_socket, session, api_client, 
     socket = connect_socket(auth={"token": session["accessToken"]})
 
     upload_json(api_client, "/workorders", build_work_order_payload(account))
+
+    assert socket.get_received() == [CHANGED_EVENT]
+
+
+def test_changes_within_the_delay_share_one_event(connect_socket, session, monkeypatch):
+    socket = connect_socket(auth={"token": session["accessToken"]})
+    delayed_threads = []
+    monkeypatch.setattr(SynchronousThread, "start", lambda thread: delayed_threads.append(thread))
+
+    create_group("Plumbing")
+    create_group("Electrical")
+    for thread in delayed_threads:
+        thread.run()
 
     assert socket.get_received() == [CHANGED_EVENT]
 
