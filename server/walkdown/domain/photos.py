@@ -76,7 +76,7 @@ def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:
         return image
     # `Image.thumbnail` rounds the short edge of a very narrow image to 0.
     width, height = (max(1, round(edge * scale)) for edge in image.size)
-    return image.resize((width, height), reducing_gap=2)
+    return image.resize((width, height), reducing_gap=1)
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:
