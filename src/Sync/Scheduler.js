@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { hasSendableUploads } from '../Repositories/uploadRepository';
+import { createChangeThrottle } from './createChangeThrottle';
 import { createLiveUpdates } from './createLiveUpdates';
 import { createTimer } from './createTimer';
 import { shouldRetryWithBackoff } from './syncErrors';
@@ -28,6 +29,7 @@ export class Scheduler {
   #isForeground;
   #isStopped = false;
   #retryTimer = createTimer(() => this.requestRun());
+  #changeThrottle = createChangeThrottle(() => this.requestRun());
   #localSaveTimer = createTimer(() => this.#runIfSendable());
 
   constructor({ database, network, session, isForeground, executeRun }) {
@@ -36,7 +38,8 @@ export class Scheduler {
     this.#isForeground = isForeground;
     this.#executeRun = executeRun;
     this.#liveUpdates = createLiveUpdates(session, {
-      onChange: () => this.requestRun(),
+      onConnect: () => this.requestRun(),
+      onChange: this.#changeThrottle.notifyChange,
       // A run refreshes the token and then reconnects the socket.
       onRefusal: () => this.#retryTimer.start(SOCKET_REFUSAL_DELAY_MS),
     });
@@ -92,7 +95,9 @@ export class Scheduler {
     const outcomePromise = this.#enqueue(async () => {
       this.#queuedRun = null;
       this.#retryTimer.cancel();
+      this.#changeThrottle.notifyRunStart();
       const outcome = await this.#executeRun(options);
+      this.#changeThrottle.notifyRunEnd();
       await this.#scheduleFollowUp(outcome);
       return outcome;
     });
@@ -141,6 +146,7 @@ export class Scheduler {
 
   #pause() {
     this.#retryTimer.cancel();
+    this.#changeThrottle.cancel();
     this.#liveUpdates.disconnect();
   }
 }

@@ -5,7 +5,10 @@ import { io } from 'socket.io-client';
  * after a network failure. When the site refuses or ends the connection, as it does for an expired
  * token, `onRefusal` is called and the socket stays closed until the next `connect`.
  */
-export const createLiveUpdates = (session, { onChange, onRefusal }) => {
+export const createLiveUpdates = (
+  session,
+  { onConnect, onChange, onRefusal },
+) => {
   const socket = io(session.getSiteUrl(), {
     // Long polling would need every request to reach the same server process.
     transports: ['websocket'],
@@ -21,7 +24,7 @@ export const createLiveUpdates = (session, { onChange, onRefusal }) => {
   };
 
   // Changes made while the socket was closed were not announced.
-  socket.on('connect', onChange);
+  socket.on('connect', onConnect);
   socket.on('changed', onChange);
   socket.on('connect_error', reportRefusal);
   socket.on('disconnect', reason => {
