@@ -11,7 +11,11 @@ const getSubscribedListeners = () => {
     .map(([, listener]) => listener);
 };
 
-export const returnToForeground = () =>
+const changeAppState = appState =>
   act(async () =>
-    getSubscribedListeners().forEach(listener => listener('active')),
+    getSubscribedListeners().forEach(listener => listener(appState)),
   );
+
+export const enterBackground = () => changeAppState('background');
+
+export const returnToForeground = () => changeAppState('active');

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useLazyGetCaptureConditionsQuery } from '../Store/cameraEndpoints';
+import useAppStateChange from './useAppStateChange';
 
 const UNKNOWN_CONDITIONS = {
   cameraAccess: 'undetermined',
@@ -12,17 +11,11 @@ const useCaptureConditions = isWatching => {
   const [checkConditions, { data: conditions = UNKNOWN_CONDITIONS }] =
     useLazyGetCaptureConditionsQuery();
 
-  useEffect(() => {
-    if (!isWatching) {
-      return undefined;
+  useAppStateChange(appState => {
+    if (isWatching && appState === 'active') {
+      checkConditions();
     }
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        checkConditions();
-      }
-    });
-    return () => subscription.remove();
-  }, [isWatching, checkConditions]);
+  });
 
   return { conditions, checkConditions };
 };

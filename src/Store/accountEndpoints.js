@@ -1,6 +1,6 @@
 import { getAccount, searchAccounts } from '../Repositories/accountRepository';
 import { createPagedQuery } from './createPagedQuery';
-import localApi, { createQueryFn } from './localApi';
+import localApi, { createDatabaseQueryFn } from './localApi';
 
 const accountApi = localApi.injectEndpoints({
   endpoints: build => ({
@@ -8,9 +8,7 @@ const accountApi = localApi.injectEndpoints({
       createPagedQuery(searchAccounts, ['Account']),
     ),
     getAccount: build.query({
-      queryFn: createQueryFn(({ database }, accountId) =>
-        getAccount(database, accountId),
-      ),
+      queryFn: createDatabaseQueryFn(getAccount),
       providesTags: ['Account'],
     }),
   }),

@@ -11,7 +11,7 @@ import {
 } from '../Repositories/inspectionRepository';
 import { findDueOccurrenceId } from '../Repositories/occurrenceRepository';
 import { getCalendarDate } from '../Utils/formatDate';
-import localApi, { createQueryFn } from './localApi';
+import localApi, { createDatabaseQueryFn, createQueryFn } from './localApi';
 
 /** Resumes `draftId`, or creates a draft without it, and returns the draft's id. */
 const startInspection = async (
@@ -40,13 +40,11 @@ const startInspection = async (
 export const inspectionApi = localApi.injectEndpoints({
   endpoints: build => ({
     listInspections: build.query({
-      queryFn: createQueryFn(({ database }) => listInspections(database)),
+      queryFn: createDatabaseQueryFn(listInspections),
       providesTags: ['Inspection', 'Answer', 'Photo', 'Account'],
     }),
     getInspection: build.query({
-      queryFn: createQueryFn(({ database }, id) =>
-        getInspectionWithDetails(database, id),
-      ),
+      queryFn: createDatabaseQueryFn(getInspectionWithDetails),
       providesTags: [
         'Inspection',
         'Photo',
@@ -56,18 +54,14 @@ export const inspectionApi = localApi.injectEndpoints({
       ],
     }),
     findDraft: build.query({
-      queryFn: createQueryFn(({ database }, selection) =>
-        findDraft(database, selection),
-      ),
+      queryFn: createDatabaseQueryFn(findDraft),
     }),
     startInspection: build.mutation({
       queryFn: createQueryFn(startInspection),
       invalidatesTags: ['Inspection'],
     }),
     completeInspection: build.mutation({
-      queryFn: createQueryFn(({ database }, id) =>
-        completeInspection(database, id),
-      ),
+      queryFn: createDatabaseQueryFn(completeInspection),
       invalidatesTags: ['Inspection'],
     }),
     discardDraft: build.mutation({

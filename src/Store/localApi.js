@@ -31,6 +31,12 @@ export const createQueryFn =
     }
   };
 
+/** A `queryFn` that calls `repositoryFunction(database, argument)`. */
+export const createDatabaseQueryFn = repositoryFunction =>
+  createQueryFn(({ database }, argument) =>
+    repositoryFunction(database, argument),
+  );
+
 /** The cache over the local database. Each feature injects its endpoints from its own module. */
 const localApi = createApi({
   reducerPath: 'localApi',

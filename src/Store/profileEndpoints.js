@@ -1,13 +1,13 @@
 import { getCurrentResource } from '../Repositories/assigneeRepository';
-import localApi, { createQueryFn } from './localApi';
+import localApi, { createDatabaseQueryFn } from './localApi';
 
-const profileEndpoints = localApi.injectEndpoints({
+const profileApi = localApi.injectEndpoints({
   endpoints: build => ({
     getCurrentResource: build.query({
-      queryFn: createQueryFn(({ database }) => getCurrentResource(database)),
+      queryFn: createDatabaseQueryFn(getCurrentResource),
       providesTags: ['Assignee'],
     }),
   }),
 });
 
-export const { useGetCurrentResourceQuery } = profileEndpoints;
+export const { useGetCurrentResourceQuery } = profileApi;

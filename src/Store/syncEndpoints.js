@@ -5,9 +5,9 @@ import {
   listPendingRecords,
 } from '../Repositories/pendingRecordRepository';
 import { listSyncLogs } from '../Repositories/syncLogRepository';
-import localApi, { createQueryFn } from './localApi';
+import localApi, { createDatabaseQueryFn, createQueryFn } from './localApi';
 
-const syncEndpoints = localApi.injectEndpoints({
+const syncApi = localApi.injectEndpoints({
   endpoints: build => ({
     getUnsyncedCounts: build.query({
       queryFn: createQueryFn(async ({ database }) => ({
@@ -24,7 +24,7 @@ const syncEndpoints = localApi.injectEndpoints({
       providesTags: ['SyncSummary'],
     }),
     listSyncLogs: build.query({
-      queryFn: createQueryFn(({ database }) => listSyncLogs(database)),
+      queryFn: createDatabaseQueryFn(listSyncLogs),
       providesTags: ['SyncSummary'],
     }),
     discardRecord: build.mutation({
@@ -41,4 +41,4 @@ export const {
   useGetSyncOverviewQuery,
   useListSyncLogsQuery,
   useDiscardRecordMutation,
-} = syncEndpoints;
+} = syncApi;

@@ -1,18 +1,16 @@
 import { listDueOccurrences } from '../Repositories/occurrenceRepository';
 import { getPreviousScoresByAccountId } from '../Repositories/previousInspectionRepository';
 import { listTemplates } from '../Repositories/templateRepository';
-import localApi, { createQueryFn } from './localApi';
+import localApi, { createDatabaseQueryFn } from './localApi';
 
 const templateApi = localApi.injectEndpoints({
   endpoints: build => ({
     listTemplates: build.query({
-      queryFn: createQueryFn(({ database }) => listTemplates(database)),
+      queryFn: createDatabaseQueryFn(listTemplates),
       providesTags: ['Template', 'Inspection'],
     }),
     listDueOccurrences: build.query({
-      queryFn: createQueryFn(({ database }, today) =>
-        listDueOccurrences(database, today),
-      ),
+      queryFn: createDatabaseQueryFn(listDueOccurrences),
       providesTags: [
         'Occurrence',
         'Inspection',
@@ -22,9 +20,7 @@ const templateApi = localApi.injectEndpoints({
       ],
     }),
     getPreviousScores: build.query({
-      queryFn: createQueryFn(({ database }, templateId) =>
-        getPreviousScoresByAccountId(database, templateId),
-      ),
+      queryFn: createDatabaseQueryFn(getPreviousScoresByAccountId),
       providesTags: ['PreviousInspection', 'Inspection'],
     }),
   }),

@@ -16,12 +16,7 @@ import {
   startWorkOrder,
 } from '../Repositories/workOrderRepository';
 import { createPagedQuery } from './createPagedQuery';
-import localApi, { createQueryFn } from './localApi';
-
-const createDatabaseQueryFn = repositoryFunction =>
-  createQueryFn(({ database }, argument) =>
-    repositoryFunction(database, argument),
-  );
+import localApi, { createDatabaseQueryFn, createQueryFn } from './localApi';
 
 const defineQuery = repositoryFunction => ({
   queryFn: createDatabaseQueryFn(repositoryFunction),
@@ -43,9 +38,7 @@ const workOrderApi = localApi.injectEndpoints({
     listComments: build.query(defineQuery(listComments)),
     listWorkOrderConflictNotices: build.query(defineQuery(listConflictNotices)),
     createWorkOrder: build.mutation({
-      queryFn: createQueryFn((services, workOrder) =>
-        createWorkOrder(services, workOrder),
-      ),
+      queryFn: createQueryFn(createWorkOrder),
       invalidatesTags: ['WorkOrder'],
     }),
     editWorkOrder: build.mutation(defineMutation(editWorkOrder)),

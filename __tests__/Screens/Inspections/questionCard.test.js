@@ -70,7 +70,9 @@ test('a note over the limit is kept whole, with a message', async () => {
   await addNote(EXIT_QUESTION.text, note);
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
-  expect(screen.getByText('Use 2,000 characters or fewer.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Remove 1 character. The limit is 2,000.'),
+  ).toBeOnTheScreen();
 });
 
 test('a photo answers a photo question', async () => {

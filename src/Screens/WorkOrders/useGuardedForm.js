@@ -8,7 +8,9 @@ import { saveOrReportError } from './saveOrReportError';
  * `onSaved` leaves the screen once that has succeeded.
  */
 const useGuardedForm = ({ defaultValues, onSave, onSaved, onInvalid }) => {
-  const { control, formState, handleSubmit } = useForm({ defaultValues });
+  const { control, formState, handleSubmit, setValue } = useForm({
+    defaultValues,
+  });
   const guard = useUnsavedChangesGuard(formState.isDirty);
   // The button can still be pressed while the screen animates away.
   const isSavedRef = useRef(false);
@@ -21,7 +23,13 @@ const useGuardedForm = ({ defaultValues, onSave, onSaved, onInvalid }) => {
     }
   }, onInvalid);
 
-  return { control, guard, submitForm, isSubmitting: formState.isSubmitting };
+  return {
+    control,
+    setValue,
+    guard,
+    submitForm,
+    isSubmitting: formState.isSubmitting,
+  };
 };
 
 export default useGuardedForm;

@@ -1,5 +1,4 @@
 import { applyInputText, getInputText } from '../../../Domain/answerInput';
-import { TEXT_LIMITS } from '../../../Domain/text';
 import LongTextField from './LongTextField';
 
 const TextAnswerInput = ({ question, answer, onChange }) => (
@@ -7,7 +6,7 @@ const TextAnswerInput = ({ question, answer, onChange }) => (
     key={question.id}
     aria-label="Answer"
     placeholder={answer.na ? 'Not applicable' : 'Type your answer'}
-    limits={TEXT_LIMITS.textAnswer}
+    name="textAnswer"
     value={getInputText(answer)}
     onChangeText={text => onChange(applyInputText(question, answer, text))}
   />

@@ -2,7 +2,6 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../Components/Button';
 import PhotoStrip from '../../../Components/Photos/PhotoStrip';
-import { TEXT_LIMITS } from '../../../Domain/text';
 import usePhotoActions from '../../../Hooks/usePhotoActions';
 import { spacing } from '../../../Theme/tokens';
 import LongTextField from '../Inputs/LongTextField';
@@ -33,7 +32,7 @@ const AnswerAttachments = ({ question, answer, photos, onChange }) => {
           variant="filled"
           placeholder="What did you see?"
           autoFocus={isEditingNote}
-          limits={TEXT_LIMITS.note}
+          name="note"
           value={answer.note ?? ''}
           onChangeText={note => onChange({ ...answer, note })}
           onFocus={() => setIsEditingNote(true)}

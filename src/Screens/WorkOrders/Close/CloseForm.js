@@ -1,33 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../../Components/Button';
-import FormTextField from '../../../Components/FormTextField';
 import Notice from '../../../Components/Notice';
 import Screen from '../../../Components/Screen';
 import Tag from '../../../Components/Tag';
 import UnsavedChangesSheet from '../../../Components/UnsavedChangesSheet';
-import { TEXT_LIMITS } from '../../../Domain/text';
 import { useCloseWorkOrderMutation } from '../../../Store/workOrderEndpoints';
 import { showSuccessToast } from '../../../Utils/toast';
 import IconCard from '../IconCard';
-import { createTextRules } from '../textValidation';
 import useGuardedForm from '../useGuardedForm';
 import FinishedWorkPhotos from './FinishedWorkPhotos';
+import ResolutionField from './ResolutionField';
 
 const CloseForm = ({ workOrder }) => {
   const navigation = useNavigation();
   const [openedVersion] = useState(workOrder.version);
   const [closeWorkOrder, { isSuccess: isClosedByUser }] =
     useCloseWorkOrderMutation();
-  const { control, guard, submitForm, isSubmitting } = useGuardedForm({
-    defaultValues: { resolution: '' },
-    onSave: ({ resolution }) =>
-      closeWorkOrder({ id: workOrder.id, resolution, openedVersion }),
-    onSaved: () => {
-      showSuccessToast('Work order completed.');
-      navigation.goBack();
+  const { control, setValue, guard, submitForm, isSubmitting } = useGuardedForm(
+    {
+      defaultValues: { resolution: '' },
+      onSave: ({ resolution }) =>
+        closeWorkOrder({ id: workOrder.id, resolution, openedVersion }),
+      onSaved: () => {
+        showSuccessToast('Work order completed.');
+        navigation.goBack();
+      },
     },
-  });
+  );
 
   return (
     <Screen
@@ -58,16 +58,10 @@ const CloseForm = ({ workOrder }) => {
         title={workOrder.title}
         subtitle={workOrder.accountName}
       />
-      <FormTextField
-        required
-        multiline
+      <ResolutionField
+        workOrderId={workOrder.id}
         control={control}
-        name="resolution"
-        rules={createTextRules('resolution')}
-        label="Resolution"
-        placeholder="What did you do to fix it?"
-        minHeight={148}
-        maxCount={TEXT_LIMITS.resolution.max}
+        setValue={setValue}
       />
       <FinishedWorkPhotos workOrderId={workOrder.id} />
       <Tag

@@ -7,8 +7,12 @@ import { countCharacters } from '../../../Domain/text';
 import useSingleFlight from '../../../Hooks/useSingleFlight';
 import useUnsavedChangesGuard from '../../../Hooks/useUnsavedChangesGuard';
 import { useAddCommentMutation } from '../../../Store/workOrderEndpoints';
+import {
+  describeTextError,
+  getCounterLimit,
+} from '../../../Utils/textValidation';
 import { saveOrReportError } from '../saveOrReportError';
-import { describeTextError, getCounterLimit } from '../textValidation';
+import useTextBackup from '../useTextBackup';
 
 const CommentComposer = ({ workOrderId, isEditable }) => {
   const [body, setBody] = useState('');
@@ -16,6 +20,12 @@ const CommentComposer = ({ workOrderId, isEditable }) => {
   const hasText = countCharacters(body) > 0;
   const error = describeTextError('comment', body);
   const guard = useUnsavedChangesGuard(hasText);
+  useTextBackup({
+    workOrderId,
+    fieldName: 'comment',
+    text: body,
+    onRestore: setBody,
+  });
 
   const sendComment = useSingleFlight(async () => {
     if (await saveOrReportError(addComment({ workOrderId, body }))) {

@@ -1,6 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import FormTextField from '../../../Components/FormTextField';
-import { createTextRules, getCounterLimit } from '../textValidation';
+import {
+  createTextRules,
+  getCounterLimit,
+} from '../../../Utils/textValidation';
 
 /** A form field that is validated against TEXT_LIMITS[name]. */
 const LimitedTextField = ({ control, name, ...textFieldProps }) => {

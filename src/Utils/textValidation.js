@@ -1,9 +1,5 @@
-import {
-  checkTextLength,
-  countCharacters,
-  TEXT_LIMITS,
-} from '../../Domain/text';
-import { formatCount, formatNumber } from '../../Utils/formatNumber';
+import { checkTextLength, countCharacters, TEXT_LIMITS } from '../Domain/text';
+import { formatCount, formatNumber } from './formatNumber';
 
 const COUNTER_THRESHOLD_RATIO = 0.8;
 
