@@ -67,6 +67,15 @@ test('importing moves the file out of its purgeable directory', async () => {
   expect(existsSync(sourceUri)).toBe(false);
 });
 
+test('a temporary file is deleted by its URI', async () => {
+  const uri = `${Paths.document}-picked.jpg`;
+  writeFileSync(uri, BYTES);
+
+  await fileStorage.deleteTemporaryFile(uri);
+
+  expect(existsSync(uri)).toBe(false);
+});
+
 test('a copy outlives its original', async () => {
   await fileStorage.writeBytes('a.jpg', BYTES);
 

@@ -43,6 +43,7 @@ export const createBrowserFileStorage = async () => {
     readBytes,
     getFileSize: async fileName => getFile(fileName)?.size ?? 0,
     deleteFile,
+    deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
     listFileNames: async () => [...entriesByFileName.keys()],
     deleteAllFiles: async () => {
       await Promise.all([...entriesByFileName.keys()].map(deleteFile));

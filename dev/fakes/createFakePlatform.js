@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createFakeDatabase } from './fakeDatabase';
@@ -30,6 +30,7 @@ export const createFakePlatform = () => {
     deviceInfo: createFakeDeviceInfo(),
     storeReview: createFakeStoreReview(),
     linking: createFakeLinking(),
+    listCacheFileNames: () => readdirSync(cacheDirectory),
     clearCacheDirectory: () => {
       rmSync(cacheDirectory, { recursive: true });
       mkdirSync(cacheDirectory);

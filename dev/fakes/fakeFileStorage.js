@@ -22,6 +22,7 @@ export const createFakeFileStorage = initialDirectory => {
     getFileSize: async fileName =>
       statSync(getFilePath(fileName), { throwIfNoEntry: false })?.size ?? 0,
     deleteFile,
+    deleteTemporaryFile: uri => fs.rm(fileURLToPath(uri), { force: true }),
     listFileNames,
     deleteAllFiles: async () => {
       await Promise.all((await listFileNames()).map(deleteFile));

@@ -32,6 +32,8 @@ export default {
 
   deleteFile: async fileName => deleteIfPresent(getFile(fileName)),
 
+  deleteTemporaryFile: async uri => deleteIfPresent(new File(uri)),
+
   deleteAllFiles: async () => deleteIfPresent(getPhotoDirectory()),
 
   listFileNames: async () => {

@@ -7,7 +7,7 @@ import {
   listPhotosByIds,
   removePhoto,
 } from '../Repositories/photoRepository';
-import localApi, { createQueryFn } from './localApi';
+import localApi, { createDatabaseQueryFn, createQueryFn } from './localApi';
 
 const resizePickedImage = async ({ fileStorage, imageResizer }, uri) => {
   if (isImageFileTruncated(await fileStorage.readBytes(uri))) {
@@ -19,31 +19,32 @@ const resizePickedImage = async ({ fileStorage, imageResizer }, uri) => {
   return imageResizer.resizeImage(uri, PHOTO_RESIZE_OPTIONS);
 };
 
+const addPickedPhoto = async (services, { uri, ...owner }) => {
+  try {
+    const image = await resizePickedImage(services.platform, uri);
+    return await addPhoto(services, { ...owner, ...image });
+  } finally {
+    // `uri` is the picker's full-size copy. If it cannot be deleted, the OS purges it later.
+    await services.fileStorage.deleteTemporaryFile(uri).catch(() => {});
+  }
+};
+
 const photoApi = localApi.injectEndpoints({
   endpoints: build => ({
     listPhotos: build.query({
-      queryFn: createQueryFn(({ database }, owner) =>
-        listPhotos(database, owner),
-      ),
+      queryFn: createDatabaseQueryFn(listPhotos),
       providesTags: ['Photo'],
     }),
     listPhotosByIds: build.query({
-      queryFn: createQueryFn(({ database }, photoIds) =>
-        listPhotosByIds(database, photoIds),
-      ),
+      queryFn: createDatabaseQueryFn(listPhotosByIds),
       providesTags: ['Photo'],
     }),
     addPhoto: build.mutation({
-      queryFn: createQueryFn(async (services, { ownerType, ownerId, uri }) => {
-        const image = await resizePickedImage(services.platform, uri);
-        return addPhoto(services, { ownerType, ownerId, ...image });
-      }),
+      queryFn: createQueryFn(addPickedPhoto),
       invalidatesTags: ['Photo', 'WorkOrder'],
     }),
     removePhoto: build.mutation({
-      queryFn: createQueryFn((services, photoId) =>
-        removePhoto(services, photoId),
-      ),
+      queryFn: createQueryFn(removePhoto),
       invalidatesTags: ['Photo', 'WorkOrder'],
     }),
   }),

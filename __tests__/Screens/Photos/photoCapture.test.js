@@ -30,6 +30,12 @@ test('resizes a photo to 1,600 px at quality 0.8', async () => {
   ]);
 });
 
+test("deletes the picker's full-size copy", async () => {
+  await addPhoto();
+
+  expect(platform.listCacheFileNames()).toEqual([]);
+});
+
 test('shows a new photo as waiting to upload', async () => {
   await addPhoto();
 
