@@ -147,6 +147,16 @@ describe('a signed-in phone', () => {
     expect(await countPendingRecords(phone.database)).toBe(1);
   });
 
+  test('asks for the password when the keychain entry cannot be decrypted', async () => {
+    jest
+      .spyOn(phone.platform.secureStorage, 'getSession')
+      .mockRejectedValue(new Error('Decryption failed'));
+
+    await phone.restart();
+
+    expect(phone.sync.getStatus().isPasswordRequired).toBe(true);
+  });
+
   test('refreshes an expired token once for all concurrent requests', async () => {
     expireDownloadTokens();
 

@@ -33,7 +33,10 @@ export class Session {
   async restore() {
     this.#profile = await getProfile(this.#database);
     if (this.#profile) {
-      this.#tokens = await this.#platform.secureStorage.getSession();
+      // Android can lose the key of a keychain entry. The password then replaces the tokens.
+      this.#tokens = await this.#platform.secureStorage
+        .getSession()
+        .catch(() => null);
     } else {
       // The iOS keychain survives a reinstall, and an interrupted sign-out can leave files.
       await this.#deleteTokensAndFiles();
