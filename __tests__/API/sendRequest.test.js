@@ -2,14 +2,21 @@ import { CanceledError } from 'axios';
 import { REQUEST_TIMEOUT_MS, sendRequest } from '../../src/API/sendRequest';
 
 /** Sends a request through an axios adapter that reports progress at `progressTimesMs`. */
-const sendSlowUpload = ({ progressTimesMs, responseTimeMs }) =>
+const sendSlowUpload = ({
+  progressTimesMs,
+  responseTimeMs,
+  sentByteCount = 0,
+}) =>
   sendRequest({
     url: '/photos',
     isSiteResponse: () => true,
     adapter: config =>
       new Promise((resolve, reject) => {
         progressTimesMs.forEach(timeMs =>
-          setTimeout(config.onUploadProgress, timeMs),
+          setTimeout(
+            () => config.onUploadProgress({ loaded: sentByteCount }),
+            timeMs,
+          ),
         );
         setTimeout(
           () => resolve({ status: 200, data: 'stored' }),
@@ -38,7 +45,17 @@ test('an upload that needs 60 s finishes while it makes progress', async () => {
   await expect(runToCompletion(request)).resolves.toBe('stored');
 });
 
-test('an upload times out 20 s after its last progress', async () => {
+test('a photo that needs 60 s finishes although the socket buffered it at once', async () => {
+  const request = sendSlowUpload({
+    progressTimesMs: [10],
+    sentByteCount: 400_000,
+    responseTimeMs: 60000,
+  });
+
+  await expect(runToCompletion(request)).resolves.toBe('stored');
+});
+
+test('a small upload times out 20 s after its last progress', async () => {
   const request = sendSlowUpload({
     progressTimesMs: [15000],
     responseTimeMs: 15001 + REQUEST_TIMEOUT_MS,

@@ -2,6 +2,12 @@ import axios from 'axios';
 import { ApiError, buildResponseError } from './ApiError';
 
 export const REQUEST_TIMEOUT_MS = 20000;
+const MIN_UPLOAD_BYTES_PER_SECOND = 4000;
+
+// A phone reports bytes as sent once they are in the socket's buffer, which can hold a whole
+// photo. No progress event follows while they cross a slow connection.
+const getMaxTransferTimeMs = byteCount =>
+  Math.floor(byteCount / MIN_UPLOAD_BYTES_PER_SECOND) * 1000;
 
 const convertAxiosError = (error, { url, signal }) => {
   if (signal?.aborted) {
@@ -10,7 +16,7 @@ const convertAxiosError = (error, { url, signal }) => {
   if (axios.isCancel(error)) {
     return new ApiError(
       'timeout',
-      `${url} made no progress for ${REQUEST_TIMEOUT_MS} ms`,
+      `${url} made no progress for at least ${REQUEST_TIMEOUT_MS} ms`,
     );
   }
   if (error.response?.status >= 400) {
@@ -26,11 +32,11 @@ const requestWithIdleTimeout = async config => {
   const abortRequest = () => controller.abort();
   let timer;
   let isSettled = false;
-  const restartTimer = () => {
+  const restartTimer = (extraTimeMs = 0) => {
     clearTimeout(timer);
     // axios throttles progress events, so the last one can follow the response.
     if (!isSettled) {
-      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + extraTimeMs);
     }
   };
 
@@ -43,8 +49,9 @@ const requestWithIdleTimeout = async config => {
     return await axios.request({
       ...config,
       signal: controller.signal,
-      onUploadProgress: restartTimer,
-      onDownloadProgress: restartTimer,
+      onUploadProgress: ({ loaded }) =>
+        restartTimer(getMaxTransferTimeMs(loaded)),
+      onDownloadProgress: () => restartTimer(),
     });
   } catch (error) {
     throw convertAxiosError(error, config);
