@@ -83,7 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.primaryContainer },
   danger: { backgroundColor: colors.error },
   link: { minHeight: 36, gap: 6, paddingHorizontal: 0 },
-  grow: { flex: 1, paddingHorizontal: spacing.sm },
+  grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
   title: { flexShrink: 1 },
 }));

@@ -4,7 +4,14 @@ import { radius, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
 
-const Tag = ({ label, tone = 'neutral', icon, plain = false, style }) => {
+const Tag = ({
+  label,
+  tone = 'neutral',
+  icon,
+  plain = false,
+  style,
+  ...textProps
+}) => {
   const { theme } = useTheme();
   const background = { backgroundColor: theme.colors[`${tone}Container`] };
 
@@ -15,6 +22,7 @@ const Tag = ({ label, tone = 'neutral', icon, plain = false, style }) => {
         variant={plain ? 'caption' : 'tag'}
         color={tone}
         style={styles.label}
+        {...textProps}
       >
         {label}
       </Text>

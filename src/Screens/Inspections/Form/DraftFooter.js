@@ -10,6 +10,7 @@ import {
   isRequiredAnswerMissing,
 } from '../../../Domain/completion';
 import useSheet from '../../../Hooks/useSheet';
+import { BAR_MAX_FONT_SCALE } from '../../../Theme/tokens';
 import { formatCount } from '../../../Utils/formatNumber';
 import { showErrorToast } from '../../../Utils/toast';
 import { formatProgress } from '../inspectionLabels';
@@ -44,7 +45,7 @@ const DraftFooter = ({ inspection, onBlocked }) => {
   return (
     <>
       <View style={styles.status}>
-        <Text variant="label">
+        <Text variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {formatProgress(
             countAnsweredQuestions(questions, answers),
             questions.length,

@@ -5,6 +5,7 @@ import {
   saveUnsavedAnswers,
   selectSaveState,
 } from '../../../Store/answerEditsSlice';
+import { BAR_MAX_FONT_SCALE } from '../../../Theme/tokens';
 
 const RETRY_INTERVAL_MS = 3000;
 
@@ -30,7 +31,13 @@ const SaveStatus = ({ inspectionId }) => {
     return () => clearInterval(timer);
   }, [saveState, dispatch, inspectionId]);
 
-  return <Tag plain {...SAVE_STATE_TAGS[saveState]} />;
+  return (
+    <Tag
+      plain
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      {...SAVE_STATE_TAGS[saveState]}
+    />
+  );
 };
 
 export default SaveStatus;

@@ -5,7 +5,7 @@ import Touchable from '../../../Components/Touchable';
 import { applyInputText, getInputText } from '../../../Domain/answerInput';
 import { isFailed } from '../../../Domain/answerRules';
 import { toggleSign } from '../../../Domain/numberParsing';
-import { size } from '../../../Theme/tokens';
+import { size, spacing } from '../../../Theme/tokens';
 import { describeNumberError, formatAllowedRange } from '../inspectionLabels';
 import FieldSuffix from './FieldSuffix';
 
@@ -52,6 +52,7 @@ const NumberInput = ({ question, answer, errorCode, onChange }) => {
 const styles = StyleSheet.create({
   signButton: {
     minWidth: 56,
+    paddingHorizontal: spacing.sm,
     minHeight: size.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
