@@ -89,15 +89,6 @@ export const buildTemplate = ({
   ...overrides,
 });
 
-export const buildSitePhoto = ({ id = createId(), ...overrides } = {}) => ({
-  id,
-  remoteUrl: `/photos/${id}`,
-  width: 640,
-  height: 480,
-  takenAt: SITE_TIME,
-  ...overrides,
-});
-
 export const buildSiteComment = overrides => ({
   id: createId(),
   authorId: createId(),

@@ -7,7 +7,7 @@ export const EXIT_SIGNS = 'Are all exit signs lit?';
 
 const buildYesNoQuestion = text => ({ text, type: 'yesNo', required: true });
 
-export const FIRE_TEMPLATE = {
+const FIRE_TEMPLATE = {
   name: 'Monthly fire safety check',
   sections: [
     {

@@ -3,16 +3,11 @@ import { View } from 'react-native';
 import { radius, spacing } from '../Theme/tokens';
 import Touchable from './Touchable';
 
-const Card = ({ padded = true, style, ...containerProps }) => {
+const Card = ({ style, ...containerProps }) => {
   const styles = useStyles();
   const Container = containerProps.onPress ? Touchable : View;
 
-  return (
-    <Container
-      style={[styles.card, padded && styles.padded, style]}
-      {...containerProps}
-    />
-  );
+  return <Container style={[styles.card, style]} {...containerProps} />;
 };
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -21,8 +16,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
     borderWidth: 1,
+    padding: spacing.card,
   },
-  padded: { padding: spacing.card },
 }));
 
 export default Card;

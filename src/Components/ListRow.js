@@ -12,7 +12,6 @@ const ListRow = ({
   title,
   titleColor = 'text',
   subtitle,
-  subtitleColor = 'textSecondary',
   icon,
   tone,
   value,
@@ -54,7 +53,7 @@ const ListRow = ({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" color={subtitleColor}>
+            <Text variant="caption" color="textSecondary">
               {subtitle}
             </Text>
           ) : null}

@@ -10,7 +10,6 @@ const OptionButton = ({
   icon,
   isSelected,
   vertical,
-  disabled,
   onPress,
 }) => {
   const styles = useStyles();
@@ -26,14 +25,12 @@ const OptionButton = ({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      disabled={disabled}
       hitSlop={spacing.xs}
       onPress={onPress}
       style={[
         styles.option,
         vertical ? styles.stacked : styles.inline,
         isSelected && [styles.selected, toneStyle],
-        disabled && !isSelected && styles.disabled,
       ]}
     >
       {vertical && (
@@ -73,7 +70,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   selected: { outlineStyle: 'solid', outlineWidth: 1 },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));
 

@@ -11,7 +11,6 @@ const OptionButtons = ({
   value,
   onChange,
   vertical = false,
-  disabled = false,
   style,
   ...accessibilityProps
 }) => {
@@ -37,7 +36,6 @@ const OptionButtons = ({
           icon={option.icon}
           isSelected={option.value === value}
           vertical={isStacked}
-          disabled={disabled}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -13,7 +13,6 @@ import StatusBanner from './StatusBanner';
 
 /** The layout of a signed-in screen: header, status banner, body and an optional fixed footer. */
 const Screen = ({
-  onBack,
   headerContent,
   footer,
   scroll = false,
@@ -31,10 +30,7 @@ const Screen = ({
 
   return (
     <View style={[styles.screen, { paddingBottom }]}>
-      <ScreenHeader
-        onBack={onBack ?? (() => navigation.goBack())}
-        {...headerProps}
-      >
+      <ScreenHeader onBack={() => navigation.goBack()} {...headerProps}>
         {headerContent}
       </ScreenHeader>
       {showBanner && <StatusBanner />}

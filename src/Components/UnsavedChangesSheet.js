@@ -1,15 +1,12 @@
 import ConfirmSheet from './ConfirmSheet';
 
 /** `guard` is the result of useUnsavedChangesGuard. */
-const UnsavedChangesSheet = ({
-  guard,
-  message = "What you entered here hasn't been saved.",
-}) => (
+const UnsavedChangesSheet = ({ guard }) => (
   <ConfirmSheet
     destructive
     visible={guard.isConfirming}
     title="Discard changes?"
-    message={message}
+    message="What you entered here hasn't been saved."
     cancelTitle="Keep editing"
     confirmTitle="Discard"
     onClose={guard.keepEditing}

@@ -15,7 +15,7 @@ export const findInputError = (question, answer) => {
     : null;
 };
 
-export const isNoteTooLong = answer =>
+const isNoteTooLong = answer =>
   checkTextLength(answer.note ?? '', TEXT_LIMITS.note) === 'too_long';
 
 export const isRequiredAnswerMissing = (question, answer) =>

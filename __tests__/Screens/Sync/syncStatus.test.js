@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { dropRequest, neverRespond } from '../../../dev/testing/faultProxy';
+import { enterBackground, returnToForeground } from '../../support/appState';
 import { ACCOUNT_NAME } from '../../support/inspectionSteps';
 import {
   addWorkOrder,
@@ -21,17 +21,6 @@ import {
   openWorkOrderList,
   showWorkOrderOffline,
 } from '../../support/workOrderSteps';
-
-const setAppState = appState =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-
-beforeEach(() => {
-  AppState.addEventListener.mockClear();
-});
 
 test('shows the last sync time and the connection type', async () => {
   const { platform } = await showHome();
@@ -149,10 +138,10 @@ test('a local save uploads without a tap', async () => {
 test('a change made while the app was in the background appears on return', async () => {
   const { site } = await showHome();
   await openWorkOrderList();
-  await setAppState('background');
+  await enterBackground();
   await site.createWorkOrder({ title: 'Blocked drain' });
 
-  await setAppState('active');
+  await returnToForeground();
 
   expect(await screen.findByText('Blocked drain')).toBeOnTheScreen();
 });
