@@ -9,7 +9,7 @@ import {
 
 const respondWithGatewayTimeout = respondWithHtml(504);
 
-/** Each fault receives the proxy's `forward` and the world. */
+/** Each fault receives the proxy's `forward` and the environment. */
 export const NETWORK_FAULTS = {
   none: forward => forward(),
   dropResponse,
@@ -26,8 +26,8 @@ export const NETWORK_FAULTS = {
   },
 
   // The phone sees a broken connection, and the request reaches the site several steps later.
-  delayRequest: async (forward, world) => {
-    world.delayedRequests.push(forward);
+  delayRequest: async (forward, environment) => {
+    environment.delayedRequests.push(forward);
     return null;
   },
 };

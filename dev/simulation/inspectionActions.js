@@ -5,7 +5,7 @@ import { listPhotos } from '../../src/Repositories/photoRepository';
 import { getProfile } from '../../src/Repositories/settingsRepository';
 import { addSamplePhoto } from '../testing/headlessPhone';
 import { saveNewWorkOrder } from './workOrderActions';
-import { selectByIndex } from './world';
+import { selectByIndex } from './environment';
 
 /** Returns what the user has entered in the phone's one draft, starting a draft if needed. */
 const openDraft = async ({ site }, phone) => {
@@ -21,8 +21,8 @@ const openDraft = async ({ site }, phone) => {
   return phone.draft;
 };
 
-const selectAnswer = async (world, phone, targetIndex) => {
-  const { id: inspectionId } = await openDraft(world, phone);
+const selectAnswer = async (environment, phone, targetIndex) => {
+  const { id: inspectionId } = await openDraft(environment, phone);
   const { sections, answersByQuestionId } = await getInspection(
     phone.database,
     inspectionId,
@@ -32,16 +32,16 @@ const selectAnswer = async (world, phone, targetIndex) => {
 };
 
 export const inspectionActions = {
-  answerQuestion: async (world, phone, { targetIndex }) => {
-    const answer = await selectAnswer(world, phone, targetIndex);
-    const number = world.getNextNumber();
+  answerQuestion: async (environment, phone, { targetIndex }) => {
+    const answer = await selectAnswer(environment, phone, targetIndex);
+    const number = environment.getNextNumber();
     const content = { value: number % 2 === 0, note: `Note ${number}` };
     await saveAnswer(phone.database, { ...answer, ...content });
     phone.draft.answersById[answer.id] = content;
   },
 
-  addAnswerPhoto: async (world, phone, { targetIndex }) => {
-    const answer = await selectAnswer(world, phone, targetIndex);
+  addAnswerPhoto: async (environment, phone, { targetIndex }) => {
+    const answer = await selectAnswer(environment, phone, targetIndex);
     const { id } = await addSamplePhoto(phone, {
       ownerType: 'answer',
       ownerId: answer.id,
@@ -49,16 +49,16 @@ export const inspectionActions = {
     phone.draft.photoIds.push(id);
   },
 
-  createWorkOrderFromAnswer: async (world, phone, { targetIndex }) => {
+  createWorkOrderFromAnswer: async (environment, phone, { targetIndex }) => {
     const listPhotoIds = async (ownerType, ownerId) => {
       const photos = await listPhotos(phone.database, { ownerType, ownerId });
       return photos.map(photo => photo.id);
     };
-    const answer = await selectAnswer(world, phone, targetIndex);
-    const workOrderId = await saveNewWorkOrder(world, phone, {
+    const answer = await selectAnswer(environment, phone, targetIndex);
+    const workOrderId = await saveNewWorkOrder(environment, phone, {
       sourceInspectionId: answer.inspectionId,
       sourceQuestionId: answer.questionId,
-      sourceTemplateId: world.site.templates[0].id,
+      sourceTemplateId: environment.site.templates[0].id,
       photoIds: await listPhotoIds('answer', answer.id),
     });
     for (const id of await listPhotoIds('workOrder', workOrderId)) {
@@ -66,8 +66,8 @@ export const inspectionActions = {
     }
   },
 
-  completeInspection: async (world, phone) => {
-    const { id, answersById, photoIds } = await openDraft(world, phone);
+  completeInspection: async (environment, phone) => {
+    const { id, answersById, photoIds } = await openDraft(environment, phone);
     await inspections.completeInspection(phone.database, id);
     phone.draft = null;
     phone.recordSave({ kind: 'inspection', recordId: id, id, answersById });
@@ -76,8 +76,8 @@ export const inspectionActions = {
     }
   },
 
-  discardDraft: async (world, phone) => {
-    const { id } = await openDraft(world, phone);
+  discardDraft: async (environment, phone) => {
+    const { id } = await openDraft(environment, phone);
     phone.draft = null;
     await inspections.discardDraft(phone, id);
   },

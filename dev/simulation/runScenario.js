@@ -8,7 +8,7 @@ import { inspectionActions } from './inspectionActions';
 import { checkInvariants } from './invariants';
 import { siteActions } from './siteActions';
 import { readConflictNotices, workOrderActions } from './workOrderActions';
-import { createWorld } from './world';
+import { createEnvironment } from './environment';
 
 const MAX_SETTLE_ATTEMPTS = 2;
 
@@ -19,16 +19,16 @@ const ACTIONS = {
   ...siteActions,
 };
 
-// The app tells the user that such a save did not happen, so the ledger expects nothing of it.
+// The app tells the user that such a save did not happen, so the save log expects nothing of it.
 const REFUSAL_CODES = [
   'work_order_closed',
   'work_order_missing',
   'photo_limit_reached',
 ];
 
-const runAction = async (world, phone, action) => {
+const runAction = async (environment, phone, action) => {
   try {
-    await ACTIONS[action.name](world, phone, action);
+    await ACTIONS[action.name](environment, phone, action);
   } catch (error) {
     if (!phone.termination.hasOccurred && !REFUSAL_CODES.includes(error.code)) {
       throw error;
@@ -55,17 +55,21 @@ const restoreSession = async phone => {
   }
 };
 
-const runFaultySync = async (world, phone, { faults, concurrentAction }) => {
+const runFaultySync = async (
+  environment,
+  phone,
+  { faults, concurrentAction },
+) => {
   const remainingActions = concurrentAction ? [concurrentAction] : [];
   const faultPromises = [];
 
   const applyFault = async (name, forward) => {
     for (const action of remainingActions.splice(0)) {
-      world.counts.actionsDuringRequests += 1;
-      await runAction(world, phone, action);
+      environment.counts.actionsDuringRequests += 1;
+      await runAction(environment, phone, action);
     }
-    world.counts.networkFaults += Number(name !== 'none');
-    return NETWORK_FAULTS[name](forward, world);
+    environment.counts.networkFaults += Number(name !== 'none');
+    return NETWORK_FAULTS[name](forward, environment);
   };
 
   for (const { name, ...rule } of faults) {
@@ -79,14 +83,16 @@ const runFaultySync = async (world, phone, { faults, concurrentAction }) => {
   phone.proxy.clearRules();
   await Promise.all(faultPromises);
 
-  world.counts.syncs += 1;
+  environment.counts.syncs += 1;
   if (!phone.termination.hasOccurred) {
     assert.notEqual(errorCode, 'unexpected_error');
   }
 };
 
-const runStep = async (world, step) => {
-  const phone = world.phones.find(({ username }) => username === step.username);
+const runStep = async (environment, step) => {
+  const phone = environment.phones.find(
+    ({ username }) => username === step.username,
+  );
   const { termination } = phone;
   const clock = FakeTimers.install({
     toFake: ['Date'],
@@ -96,8 +102,8 @@ const runStep = async (world, step) => {
     await restoreSession(phone);
     termination.remainingWriteCount = step.terminateAfterWriteCount ?? Infinity;
     await (step.action
-      ? runAction(world, phone, step.action)
-      : runFaultySync(world, phone, step));
+      ? runAction(environment, phone, step.action)
+      : runFaultySync(environment, phone, step));
     termination.remainingWriteCount = Infinity;
   } finally {
     clock.uninstall();
@@ -105,7 +111,7 @@ const runStep = async (world, step) => {
 
   if (termination.hasOccurred) {
     termination.hasOccurred = false;
-    world.counts.terminations += 1;
+    environment.counts.terminations += 1;
     phone.openForm = null;
     await phone.restart();
   }
@@ -118,33 +124,33 @@ const syncWithoutFaults = async phone => {
 };
 
 /** Each phone uploads, with at most one retry. Then all of them download the others' changes. */
-const settleWorld = async world => {
-  for (const phone of world.phones) {
+const settleEnvironment = async environment => {
+  for (const phone of environment.phones) {
     for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
       if ((await countPendingRecords(phone.database)) > 0) {
         await syncWithoutFaults(phone);
       }
     }
   }
-  await siteActions.deliverDelayedRequests(world);
-  await Promise.all(world.phones.map(syncWithoutFaults));
-  await Promise.all(world.phones.map(readConflictNotices));
+  await siteActions.deliverDelayedRequests(environment);
+  await Promise.all(environment.phones.map(syncWithoutFaults));
+  await Promise.all(environment.phones.map(readConflictNotices));
 };
 
 /** Runs `steps` on a new site and checks the invariants. Returns counts of what happened. */
 export const runScenario = async steps => {
-  const world = await createWorld();
+  const environment = await createEnvironment();
   try {
     for (const step of steps) {
-      await runStep(world, step);
+      await runStep(environment, step);
     }
-    await settleWorld(world);
-    const siteState = await world.site.getState();
-    await checkInvariants(world, siteState);
+    await settleEnvironment(environment);
+    const siteState = await environment.site.getState();
+    await checkInvariants(environment, siteState);
     return {
       steps: steps.length,
-      ...world.counts,
-      edits: world.ledger.list('edit').length,
+      ...environment.counts,
+      edits: environment.saveLog.list('edit').length,
       conflicts: siteState.revisions.filter(({ hasConflict }) => hasConflict)
         .length,
       comments: siteState.comments.length,
@@ -153,6 +159,6 @@ export const runScenario = async steps => {
       completionNotices: siteState.completionNotices.length,
     };
   } finally {
-    await world.close();
+    await environment.close();
   }
 };

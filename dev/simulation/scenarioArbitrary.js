@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CLOCKS, NETWORK_FAULTS } from './faults';
-import { USERNAMES } from './world';
+import { USERNAMES } from './environment';
 import { EDITABLE_FIELDS } from './workOrderValues';
 
 const MAX_STEP_COUNT = 60;

@@ -1,47 +1,53 @@
 import { buildChanges } from './workOrderValues';
-import { selectByIndex, SITE_USERNAME, TEMPLATE_CONTENT } from './world';
+import { selectByIndex, SITE_USERNAME, TEMPLATE_CONTENT } from './environment';
 
-const selectWorkOrder = async ({ site, ledger }, targetIndex) => {
+const selectWorkOrder = async ({ site, saveLog }, targetIndex) => {
   const { workOrders } = await site.getState();
-  const orders = ledger
+  const orders = saveLog
     .list('workOrder')
     .flatMap(({ id }) => workOrders.filter(order => order.id === id));
   return selectByIndex(orders, targetIndex);
 };
 
-const recordSave = ({ ledger }, entry) =>
-  ledger.add({ ...entry, username: SITE_USERNAME });
+const recordSave = ({ saveLog }, entry) =>
+  saveLog.add({ ...entry, username: SITE_USERNAME });
 
 /** What happens on the site's side. These actions ignore the step's phone. */
 export const siteActions = {
-  createOnSite: async world => {
-    const { id } = await world.site.createWorkOrder(
-      buildChanges(world, 'title'),
+  createOnSite: async environment => {
+    const { id } = await environment.site.createWorkOrder(
+      buildChanges(environment, 'title'),
     );
-    recordSave(world, { kind: 'workOrder', recordId: id, id });
+    recordSave(environment, { kind: 'workOrder', recordId: id, id });
   },
 
-  editOnSite: async (world, _phone, { targetIndex, field }) => {
-    const { id, status } = await selectWorkOrder(world, targetIndex);
+  editOnSite: async (environment, _phone, { targetIndex, field }) => {
+    const { id, status } = await selectWorkOrder(environment, targetIndex);
     if (status !== 'completed') {
-      await world.site.editWorkOrder(id, buildChanges(world, field));
+      await environment.site.editWorkOrder(
+        id,
+        buildChanges(environment, field),
+      );
     }
   },
 
-  closeOrReopenOnSite: async (world, _phone, { targetIndex }) => {
-    const { id, status } = await selectWorkOrder(world, targetIndex);
+  closeOrReopenOnSite: async (environment, _phone, { targetIndex }) => {
+    const { id, status } = await selectWorkOrder(environment, targetIndex);
     await (status === 'completed'
-      ? world.site.reopenWorkOrder(id)
-      : world.site.closeWorkOrder(id, `Resolution ${world.getNextNumber()}`));
+      ? environment.site.reopenWorkOrder(id)
+      : environment.site.closeWorkOrder(
+          id,
+          `Resolution ${environment.getNextNumber()}`,
+        ));
   },
 
-  commentOnSite: async (world, _phone, { targetIndex }) => {
-    const { id: recordId } = await selectWorkOrder(world, targetIndex);
-    const { id } = await world.site.addComment(
+  commentOnSite: async (environment, _phone, { targetIndex }) => {
+    const { id: recordId } = await selectWorkOrder(environment, targetIndex);
+    const { id } = await environment.site.addComment(
       recordId,
-      `Comment ${world.getNextNumber()}`,
+      `Comment ${environment.getNextNumber()}`,
     );
-    recordSave(world, { kind: 'comment', recordId, id });
+    recordSave(environment, { kind: 'comment', recordId, id });
   },
 
   publishTemplate: ({ site }) =>

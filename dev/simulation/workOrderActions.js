@@ -9,12 +9,12 @@ import * as workOrders from '../../src/Repositories/workOrderRepository';
 import { createId } from '../../src/Utils/createId';
 import { addSamplePhoto } from '../testing/headlessPhone';
 import { buildChanges, readField } from './workOrderValues';
-import { selectByIndex } from './world';
+import { selectByIndex } from './environment';
 
-// Ids are random, so the ledger's order is what makes `targetIndex` replayable.
-const selectWorkOrder = async ({ ledger }, phone, targetIndex) => {
+// Ids are random, so the save log's order is what makes `targetIndex` replayable.
+const selectWorkOrder = async ({ saveLog }, phone, targetIndex) => {
   const orders = await Promise.all(
-    ledger.list('workOrder').map(({ id }) => getWorkOrder(phone.database, id)),
+    saveLog.list('workOrder').map(({ id }) => getWorkOrder(phone.database, id)),
   );
   return selectByIndex(orders.filter(Boolean), targetIndex);
 };
@@ -23,24 +23,24 @@ const recordEdit = (phone, recordId, field, value) =>
   phone.recordSave({ kind: 'edit', recordId, field, value });
 
 /** The form stays open, across any syncs, until this phone's next edit or close. */
-const openWorkOrderForm = async (world, phone, { targetIndex }) => {
-  phone.openForm ??= await selectWorkOrder(world, phone, targetIndex);
+const openWorkOrderForm = async (environment, phone, { targetIndex }) => {
+  phone.openForm ??= await selectWorkOrder(environment, phone, targetIndex);
   phone.seenDescriptions.add(phone.openForm.description);
 };
 
-const submitForm = async (world, phone, action) => {
-  await openWorkOrderForm(world, phone, action);
+const submitForm = async (environment, phone, action) => {
+  await openWorkOrderForm(environment, phone, action);
   const { id, version } = phone.openForm;
   phone.openForm = null;
   return { id, openedVersion: version };
 };
 
-export const saveNewWorkOrder = async (world, phone, fields) => {
+export const saveNewWorkOrder = async (environment, phone, fields) => {
   const id = await workOrders.createWorkOrder(phone, {
     id: createId(),
-    ...buildChanges(world, 'title'),
-    ...buildChanges(world, 'description'),
-    ...buildChanges(world, 'accountId'),
+    ...buildChanges(environment, 'title'),
+    ...buildChanges(environment, 'description'),
+    ...buildChanges(environment, 'accountId'),
     ...fields,
   });
   const { title, description } = await getWorkOrder(phone.database, id);
@@ -59,49 +59,57 @@ export const readConflictNotices = async phone => {
 export const workOrderActions = {
   openWorkOrderForm,
 
-  createWorkOrder: (world, phone) => saveNewWorkOrder(world, phone),
+  createWorkOrder: (environment, phone) => saveNewWorkOrder(environment, phone),
 
-  editWorkOrder: async (world, phone, action) => {
-    const form = await submitForm(world, phone, action);
-    const changes = buildChanges(world, action.field);
+  editWorkOrder: async (environment, phone, action) => {
+    const form = await submitForm(environment, phone, action);
+    const changes = buildChanges(environment, action.field);
     await workOrders.editWorkOrder(phone.database, { ...form, changes });
     recordEdit(
       phone,
       form.id,
       action.field,
-      readField(world.site, changes, action.field),
+      readField(environment.site, changes, action.field),
     );
   },
 
-  startWorkOrder: async (world, phone, { targetIndex }) => {
-    const { id, status } = await selectWorkOrder(world, phone, targetIndex);
+  startWorkOrder: async (environment, phone, { targetIndex }) => {
+    const { id, status } = await selectWorkOrder(
+      environment,
+      phone,
+      targetIndex,
+    );
     if (status === 'open') {
       await workOrders.startWorkOrder(phone.database, id);
       recordEdit(phone, id, 'status', 'inProgress');
     }
   },
 
-  closeWorkOrder: async (world, phone, action) => {
-    const form = await submitForm(world, phone, action);
-    const resolution = `Resolution ${world.getNextNumber()}`;
+  closeWorkOrder: async (environment, phone, action) => {
+    const form = await submitForm(environment, phone, action);
+    const resolution = `Resolution ${environment.getNextNumber()}`;
     await workOrders.closeWorkOrder(phone.database, { ...form, resolution });
     recordEdit(phone, form.id, 'status', 'completed');
     recordEdit(phone, form.id, 'resolution', resolution);
   },
 
-  addComment: async (world, phone, { targetIndex }) => {
+  addComment: async (environment, phone, { targetIndex }) => {
     const { id: workOrderId } = await selectWorkOrder(
-      world,
+      environment,
       phone,
       targetIndex,
     );
-    const body = `Comment ${world.getNextNumber()}`;
+    const body = `Comment ${environment.getNextNumber()}`;
     const id = await comments.addComment(phone.database, { workOrderId, body });
     phone.recordSave({ kind: 'comment', recordId: workOrderId, id });
   },
 
-  addWorkOrderPhoto: async (world, phone, { targetIndex }) => {
-    const { id: ownerId } = await selectWorkOrder(world, phone, targetIndex);
+  addWorkOrderPhoto: async (environment, phone, { targetIndex }) => {
+    const { id: ownerId } = await selectWorkOrder(
+      environment,
+      phone,
+      targetIndex,
+    );
     const { id } = await addSamplePhoto(phone, {
       ownerType: 'workOrder',
       ownerId,
@@ -109,20 +117,24 @@ export const workOrderActions = {
     phone.recordSave({ kind: 'photo', recordId: ownerId, id });
   },
 
-  removeWorkOrderPhoto: async (world, phone, { targetIndex }) => {
-    const { id: ownerId } = await selectWorkOrder(world, phone, targetIndex);
+  removeWorkOrderPhoto: async (environment, phone, { targetIndex }) => {
+    const { id: ownerId } = await selectWorkOrder(
+      environment,
+      phone,
+      targetIndex,
+    );
     const photos = await listPhotos(phone.database, {
       ownerType: 'workOrder',
       ownerId,
     });
     const photo = photos.find(({ uploadState }) => uploadState !== 'uploaded');
     if (photo) {
-      world.ledger.withdraw({ id: photo.id });
+      environment.saveLog.withdraw({ id: photo.id });
       await removePhoto(phone, photo.id);
     }
   },
 
-  reapplyConflictNotice: async (world, phone) => {
+  reapplyConflictNotice: async (environment, phone) => {
     const notice = (await readConflictNotices(phone)).find(
       item => item.canReapply,
     );
@@ -139,7 +151,7 @@ export const workOrderActions = {
     }
   },
 
-  dismissConflictNotice: async (world, phone) => {
+  dismissConflictNotice: async (environment, phone) => {
     const [notice] = await readConflictNotices(phone);
     if (notice) {
       await conflictNotices.dismissConflictNotice(phone.database, notice.id);

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { PRIORITIES } from '../../src/Domain/workOrderRules';
-import { selectByIndex } from './world';
+import { selectByIndex } from './environment';
 
 const listAssignees = ({ users, groups }) => [
   { name: null, assigneeResourceId: null, assigneeGroupId: null },
@@ -40,8 +40,8 @@ export const EDITABLE_FIELDS = Object.keys(CHANGE_BUILDERS);
 /** Each value of these fields is generated once in a run. */
 export const UNIQUE_FIELDS = ['title', 'description', 'dueDate', 'resolution'];
 
-export const buildChanges = (world, field) =>
-  CHANGE_BUILDERS[field](world.getNextNumber(), world.site);
+export const buildChanges = (environment, field) =>
+  CHANGE_BUILDERS[field](environment.getNextNumber(), environment.site);
 
 /** Reads a field of an order or of changes. The assignee reads as a name, as a notice shows it. */
 export const readField = (site, values, field) => {

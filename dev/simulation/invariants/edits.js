@@ -54,10 +54,10 @@ const isShownInNotice = (phone, { recordId, field, value }) =>
     );
 
 export const checkEditsAreAccountedFor = (
-  { site, ledger, phones },
+  { site, saveLog, phones },
   { revisions },
 ) => {
-  const edits = ledger.list('edit');
+  const edits = saveLog.list('edit');
   edits.forEach((edit, index) => {
     const phone = phones.find(({ username }) => username === edit.username);
     assert(
@@ -71,8 +71,8 @@ export const checkEditsAreAccountedFor = (
 };
 
 /** A resend that undid a later change would set a value in more revisions than it had saves. */
-export const checkNoEditIsAppliedTwice = ({ ledger }, { revisions }) => {
-  const edits = ledger
+export const checkNoEditIsAppliedTwice = ({ saveLog }, { revisions }) => {
+  const edits = saveLog
     .list('edit')
     .filter(edit => UNIQUE_FIELDS.includes(edit.field));
   const appliedValues = revisions.flatMap(({ changes }) =>

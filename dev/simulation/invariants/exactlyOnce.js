@@ -3,11 +3,11 @@ import assert from 'node:assert/strict';
 const listResolutions = revisions =>
   revisions.map(({ changes }) => changes.resolution?.new).filter(Boolean);
 
-const listSavedResolutions = ledger =>
-  ledger.list('edit').filter(edit => edit.field === 'resolution');
+const listSavedResolutions = saveLog =>
+  saveLog.list('edit').filter(edit => edit.field === 'resolution');
 
-const checkRowsMatchEntries = (ledger, kind, siteRows) => {
-  const entries = ledger.list(kind);
+const checkRowsMatchEntries = (saveLog, kind, siteRows) => {
+  const entries = saveLog.list(kind);
   for (const { id, username, isWithdrawn } of entries) {
     assert(
       isWithdrawn || siteRows.some(row => row.id === id),
@@ -22,24 +22,24 @@ const checkRowsMatchEntries = (ledger, kind, siteRows) => {
   }
 };
 
-export const checkRecordsArriveOnce = ({ ledger }, siteState) => {
-  const resolutions = listSavedResolutions(ledger).map(edit => edit.value);
+export const checkRecordsArriveOnce = ({ saveLog }, siteState) => {
+  const resolutions = listSavedResolutions(saveLog).map(edit => edit.value);
   const comments = siteState.comments.filter(
     ({ body }) => !resolutions.includes(body),
   );
-  checkRowsMatchEntries(ledger, 'comment', comments);
-  checkRowsMatchEntries(ledger, 'workOrder', siteState.workOrders);
-  checkRowsMatchEntries(ledger, 'inspection', siteState.inspections);
-  checkRowsMatchEntries(ledger, 'photo', siteState.photos);
+  checkRowsMatchEntries(saveLog, 'comment', comments);
+  checkRowsMatchEntries(saveLog, 'workOrder', siteState.workOrders);
+  checkRowsMatchEntries(saveLog, 'inspection', siteState.inspections);
+  checkRowsMatchEntries(saveLog, 'photo', siteState.photos);
 };
 
 /** Each save of a resolution either closed its order or became a comment. */
-export const checkResolutionsArriveOnce = ({ ledger }, siteState) => {
+export const checkResolutionsArriveOnce = ({ saveLog }, siteState) => {
   const siteTexts = [
     ...listResolutions(siteState.revisions),
     ...siteState.comments.map(comment => comment.body),
   ];
-  const savedResolutions = listSavedResolutions(ledger);
+  const savedResolutions = listSavedResolutions(saveLog);
   for (const { value } of savedResolutions) {
     const saves = savedResolutions.filter(edit => edit.value === value);
     const requiredCount = saves.filter(edit => !edit.isWithdrawn).length;
@@ -51,8 +51,8 @@ export const checkResolutionsArriveOnce = ({ ledger }, siteState) => {
   }
 };
 
-export const checkAnswersMatch = ({ ledger }, siteState) => {
-  const inspections = ledger
+export const checkAnswersMatch = ({ saveLog }, siteState) => {
+  const inspections = saveLog
     .list('inspection')
     .filter(entry => !entry.isWithdrawn);
   for (const inspection of inspections) {

@@ -11,15 +11,15 @@ import {
   checkResolutionsArriveOnce,
 } from './exactlyOnce';
 
-export const checkInvariants = async (world, siteState) => {
-  checkRecordsArriveOnce(world, siteState);
-  checkResolutionsArriveOnce(world, siteState);
-  checkAnswersMatch(world, siteState);
+export const checkInvariants = async (environment, siteState) => {
+  checkRecordsArriveOnce(environment, siteState);
+  checkResolutionsArriveOnce(environment, siteState);
+  checkAnswersMatch(environment, siteState);
   checkCompletionNotices(siteState);
-  checkEditsAreAccountedFor(world, siteState);
-  checkNoEditIsAppliedTwice(world, siteState);
-  checkNoUnseenDescriptionIsReplaced(world, siteState);
-  for (const phone of world.phones) {
+  checkEditsAreAccountedFor(environment, siteState);
+  checkNoEditIsAppliedTwice(environment, siteState);
+  checkNoUnseenDescriptionIsReplaced(environment, siteState);
+  for (const phone of environment.phones) {
     await checkPhoneAgreesWithSite(phone, siteState);
   }
 };

@@ -3,7 +3,7 @@ import { startFaultProxy } from '../testing/faultProxy';
 import { openHeadlessPhone } from '../testing/headlessPhone';
 import { createTestSite } from '../testing/testSite';
 import { installTermination } from './faults';
-import { createLedger } from './ledger';
+import { createSaveLog } from './saveLog';
 
 export const USERNAMES = ['ana', 'ben', 'cho'];
 export const SITE_USERNAME = 'supervisor';
@@ -34,7 +34,7 @@ const createSite = () =>
   });
 
 /** A phone is offline except during its sync steps. */
-const openPhone = async (site, ledger, username) => {
+const openPhone = async (site, saveLog, username) => {
   const proxy = await startFaultProxy(site);
   const platform = createFakePlatform();
   const termination = installTermination(platform.database);
@@ -47,7 +47,7 @@ const openPhone = async (site, ledger, username) => {
     username,
     proxy,
     termination,
-    recordSave: entry => ledger.add({ ...entry, username }),
+    recordSave: entry => saveLog.add({ ...entry, username }),
     draft: null,
     openForm: null,
     seenDescriptions: new Set(),
@@ -56,19 +56,19 @@ const openPhone = async (site, ledger, username) => {
 };
 
 /** A new site with three signed-in phones. */
-export const createWorld = async () => {
+export const createEnvironment = async () => {
   const site = await createSite();
-  const ledger = createLedger();
+  const saveLog = createSaveLog();
   const [{ id }] = site.workOrders;
-  ledger.add({ kind: 'workOrder', username: SITE_USERNAME, recordId: id, id });
+  saveLog.add({ kind: 'workOrder', username: SITE_USERNAME, recordId: id, id });
   const phones = await Promise.all(
-    USERNAMES.map(username => openPhone(site, ledger, username)),
+    USERNAMES.map(username => openPhone(site, saveLog, username)),
   );
   let valueCount = 0;
 
   return {
     site,
-    ledger,
+    saveLog,
     phones,
     delayedRequests: [],
     counts: {

@@ -5,7 +5,7 @@
  * it and the `recordId` of its work order or inspection. A withdrawn entry is one that its user
  * deleted on purpose, so the site may or may not have received it.
  */
-export const createLedger = () => {
+export const createSaveLog = () => {
   const entries = [];
   return {
     add: entry => {
