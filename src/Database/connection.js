@@ -1,7 +1,7 @@
 import { MIGRATIONS } from './migrations';
 
 // `synchronous = FULL` makes a commit survive power loss, which "Saved" on screen relies on.
-const CONNECTION_PRAGMAS = `
+export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;

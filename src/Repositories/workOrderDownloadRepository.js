@@ -11,9 +11,9 @@ const HAS_PENDING_UPLOADS = 'id IN (SELECT recordId FROM pendingUploads)';
 const HAS_CONFLICT_NOTICE = 'id IN (SELECT workOrderId FROM conflictNotices)';
 
 const buildSiteRow = siteOrder => ({
+  siteComments: JSON.stringify(siteOrder.comments),
   ...siteOrder,
   status: siteOrder.status === 'completed' ? 'closedSynced' : siteOrder.status,
-  siteComments: JSON.stringify(siteOrder.comments),
 });
 
 const restoreUnsentEdits = async (transaction, entry, siteCopy) => {
