@@ -15,14 +15,9 @@ export const startPreviewServer = async () => {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'walkdown-preview-'));
   execFileSync(
     'npx',
-    [
-      'expo',
-      'export',
-      'dev/preview',
-      '--platform=web',
-      `--output-dir=${outputDirectory}`,
-    ],
+    ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
     {
+      cwd: 'dev/preview',
       env: { ...process.env, ...EXPO_ENVIRONMENT },
       stdio: 'pipe',
       encoding: 'utf8',
