@@ -88,6 +88,13 @@ def test_text_that_looks_like_a_formula_stays_text(supervisor_client, title):
     assert export_column(supervisor_client, WORK_ORDERS_PATH, "Title") == [f"'{title}"]
 
 
+@pytest.mark.parametrize("title", ["007", "3-4", "1/2", "12E3", "4006381333931123"])
+def test_text_that_looks_like_a_number_or_date_stays_text(supervisor_client, title):
+    create_work_order(title=title)
+
+    assert export_column(supervisor_client, WORK_ORDERS_PATH, "Title") == [f"'{title}"]
+
+
 def test_quotes_line_breaks_and_accents_are_preserved(supervisor_client):
     description = 'Café "Süd", 厨房\nsecond line'
     create_work_order(description=description)
