@@ -14,7 +14,7 @@ from walkdown.domain.enums import Frequency, NoticeChannel, Priority, Role
 from walkdown.extensions import db
 from walkdown.models import Account, Template, User, WorkOrder
 from walkdown.models.tenant_scope import set_current_tenant_id
-from walkdown.services import logins, tenants
+from walkdown.services import logins, restores, tenants
 from walkdown.services.records import get_record
 from walkdown.services.setup import (
     accounts,
@@ -183,5 +183,5 @@ def revoke_logins() -> Json:
 
 @control_blueprint.post("/cursors/invalidate")
 def invalidate_cursors() -> Json:
-    tenants.invalidate_cursors(tenants.get_current_tenant())
+    restores.invalidate_cursors(tenants.get_current_tenant())
     return {}

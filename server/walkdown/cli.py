@@ -13,7 +13,7 @@ from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
 from walkdown.models import Tenant
 from walkdown.models.tenant_scope import set_current_tenant_id
-from walkdown.services import logins, tenants
+from walkdown.services import logins, restores, tenants
 from walkdown.services.setup.people import LoginValues, PersonValues, save_person
 from walkdown.services.site_urls import build_site_url
 
@@ -128,5 +128,5 @@ def set_subscription(host_name: str, end_date: datetime | None, no_end_date: boo
 def invalidate_cursors() -> None:
     """Make the phones of every site download everything again. Run this after a restore."""
     for tenant in tenants.list_tenants():
-        tenants.invalidate_cursors(tenant)
+        restores.invalidate_cursors(tenant)
         click.echo(f"Invalidated the cursors of {tenant.host_name}.")

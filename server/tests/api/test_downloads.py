@@ -24,7 +24,7 @@ from walkdown.models.tenant_scope import tenant_scope
 from walkdown.schemas.downloads import PAGE_SCHEMAS
 from walkdown.services import downloads
 from walkdown.services.changes import commit_changes
-from walkdown.services.tenants import invalidate_cursors
+from walkdown.services.restores import invalidate_cursors
 
 
 def insert_groups(group_count):

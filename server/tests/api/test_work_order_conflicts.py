@@ -11,6 +11,7 @@ from tests.payloads import (
 )
 from tests.sync_helpers import upload_json, upload_photo
 from walkdown.models import CompletionNotice
+from walkdown.services.restores import invalidate_cursors
 from walkdown.services.work_orders.actions import (
     close_work_order,
     edit_work_order,
@@ -135,3 +136,20 @@ def test_discarded_edit_of_another_phone_causes_no_conflict(
     upload_mutation(second_api_client, discarded)
 
     assert upload_mutation(api_client, last)["hasConflict"] is False
+
+
+def test_edit_of_a_version_lost_in_a_restore_conflicts_with_a_later_change(
+    api_client, tenant, user, work_order
+):
+    payload = build_mutation_payload(work_order, description="Mine") | {"baseVersion": 5}
+    invalidate_cursors(tenant)
+    edit_work_order(user, work_order.id, work_order.version, {"description": "Theirs"})
+
+    assert upload_mutation(api_client, payload)["hasConflict"] is True
+
+
+def test_restore_alone_is_no_conflict(api_client, tenant, work_order):
+    payload = build_mutation_payload(work_order, description="Mine")
+    invalidate_cursors(tenant)
+
+    assert upload_mutation(api_client, payload)["hasConflict"] is False

@@ -31,7 +31,9 @@ PAGES_BY_ERROR_TYPE = {
         has_dashboard_link=False,
     ),
     CSRFError: ErrorPage(
-        "refresh", "This form has expired", "Nothing was saved. Reload the form and send it again."
+        "refresh",
+        "This form has expired",
+        "Nothing was saved. Go back and copy what you typed, then reload the form.",
     ),
 }
 PAGES_BY_STATUS_CODE = {

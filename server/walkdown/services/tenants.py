@@ -2,7 +2,6 @@
 
 from datetime import date
 from functools import cache
-from uuid import uuid4
 from zoneinfo import available_timezones
 
 from sqlalchemy import select, text
@@ -12,7 +11,6 @@ from walkdown.errors import SiteNotFoundError, SubscriptionEndedError, Validatio
 from walkdown.extensions import db
 from walkdown.models import Tenant
 from walkdown.models.tenant_scope import get_current_tenant_id
-from walkdown.services.live_updates import announce_change
 
 
 def find_tenant_by_host_name(host_name: str) -> Tenant | None:
@@ -64,10 +62,3 @@ def create_tenant(
 def require_subscription(tenant: Tenant) -> None:
     if not tenant.has_subscription:
         raise SubscriptionEndedError
-
-
-def invalidate_cursors(tenant: Tenant) -> None:
-    """Make the site's phones download everything again, as they must after a restore."""
-    tenant.cursor_epoch = uuid4()
-    db.session.commit()
-    announce_change(tenant.id)
