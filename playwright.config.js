@@ -12,7 +12,10 @@ module.exports = defineConfig({
     locale: 'en-US',
     screenshot: 'only-on-failure',
     viewport: { width: 1360, height: 860 },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },

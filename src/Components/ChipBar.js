@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../Theme/tokens';
 import { formatNumber } from '../Utils/formatNumber';
@@ -18,6 +18,7 @@ const ChipBar = ({
   const scrollRef = useRef(null);
   const chipOffsetsRef = useRef(new Map());
   const isMotionReduced = useReducedMotion();
+  const { width: windowWidth } = useWindowDimensions();
 
   useEffect(() => {
     const chipOffset = chipOffsetsRef.current.get(value) ?? 0;
@@ -25,7 +26,7 @@ const ChipBar = ({
       x: Math.max(0, chipOffset - SELECTED_CHIP_INSET),
       animated: !isMotionReduced,
     });
-  }, [value, isMotionReduced]);
+  }, [value, isMotionReduced, windowWidth]);
 
   return (
     <ScrollView

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../Theme/tokens';
 import BottomSheet from './BottomSheet';
 import ConfirmActions from './ConfirmActions';
 import Text from './Text';
@@ -20,7 +22,11 @@ const ConfirmSheet = ({
     icon={icon}
     tone={destructive ? 'error' : 'primary'}
   >
-    {message ? <Text color="textSecondary">{message}</Text> : null}
+    {message ? (
+      <Text color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
+    ) : null}
     {children}
     <ConfirmActions
       destructive={destructive}
@@ -29,5 +35,9 @@ const ConfirmSheet = ({
     />
   </BottomSheet>
 );
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.xs },
+});
 
 export default ConfirmSheet;

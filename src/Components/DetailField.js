@@ -3,6 +3,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const MAX_HALF_ROW_CHARACTER_COUNT = 40;
+const MAX_HALF_ROW_FONT_SCALE = 1.3;
 
 /** With `fitContent`, a long value moves to its own row rather than wrap within half a row. */
 const DetailField = ({
@@ -14,7 +15,9 @@ const DetailField = ({
   style,
 }) => {
   const { fontScale } = useWindowDimensions();
-  const needsFullRow = value?.length * fontScale > MAX_HALF_ROW_CHARACTER_COUNT;
+  const needsFullRow =
+    fontScale > MAX_HALF_ROW_FONT_SCALE ||
+    value?.length > MAX_HALF_ROW_CHARACTER_COUNT;
   const Container = onPress ? Touchable : View;
 
   return (

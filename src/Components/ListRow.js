@@ -49,9 +49,12 @@ const ListRow = ({
       >
         {icon && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
-          <Text variant="label" color={titleColor}>
-            {title}
-          </Text>
+          <View style={styles.titleLine}>
+            <Text variant="label" color={titleColor} style={styles.title}>
+              {title}
+            </Text>
+            {value ? <Text color="textSecondary">{value}</Text> : null}
+          </View>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
               {subtitle}
@@ -59,7 +62,6 @@ const ListRow = ({
           ) : null}
           {children}
         </View>
-        {value ? <Text color="textSecondary">{value}</Text> : null}
         {trailing}
         {isSelected && (
           <Icon name="checkmark-circle" size={24} color="primary" />
@@ -99,6 +101,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: 9,
   },
   content: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  title: { flexGrow: 1, flexShrink: 1 },
   divider: { marginHorizontal: spacing.card },
 }));
 

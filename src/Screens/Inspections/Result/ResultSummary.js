@@ -16,7 +16,12 @@ const ResultSummary = ({ inspection }) => (
     <Text role="heading" variant="title" align="center">
       Inspection complete
     </Text>
-    <Text variant="caption" color="textSecondary" style={styles.time}>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      style={styles.time}
+    >
       {formatDateTime(inspection.completedAt)}
       {inspection.scorePercent === null && ' · Not scored'}
     </Text>
