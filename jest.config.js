@@ -1,4 +1,5 @@
 const reactNativePreset = require('@react-native/jest-preset');
+const { availableParallelism } = require('node:os');
 
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
@@ -11,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
 const CORE_TESTS = '__tests__/(API|Database|Domain|Repositories|Sync)/';
 
 const sharedOptions = {
+  setupFiles: ['<rootDir>/__tests__/support/setupServerUrl.js'],
   modulePathIgnorePatterns: ['<rootDir>/(benchmarks|server/.venv)/'],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
@@ -30,6 +32,7 @@ const createPhoneProject = (platformName, testOptions) => ({
   },
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupActEnvironment.js'],
   setupFiles: [
+    ...sharedOptions.setupFiles,
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
     '<rootDir>/__tests__/support/setupLibraryMocks.js',
@@ -39,6 +42,7 @@ const createPhoneProject = (platformName, testOptions) => ({
 module.exports = {
   globalSetup: '<rootDir>/__tests__/support/setupGlobal.js',
   globalTeardown: '<rootDir>/__tests__/support/teardownGlobal.js',
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

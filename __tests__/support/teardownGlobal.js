@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 
 export default async () => {
-  await global.stopTestServer();
+  await Promise.all(global.testServers.map(server => server.stop()));
   rmSync(process.env.TEST_TEMP_DIRECTORY, { recursive: true });
 };

@@ -78,11 +78,12 @@ const main = async () => {
   } catch (error) {
     throw new Error(`${error.message}\n${USAGE}`);
   }
-  const stopTestServer = await startTestServer();
+  const testServer = await startTestServer();
+  process.env.TEST_SERVER_URL = testServer.url;
   try {
     await runSimulation(options);
   } finally {
-    await stopTestServer();
+    await testServer.stop();
   }
 };
 

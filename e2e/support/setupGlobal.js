@@ -8,10 +8,11 @@ export default async () => {
   const stopPreviewServer = process.env.PREVIEW_URL
     ? null
     : await startPreviewServer();
-  const stopTestServer = await startTestServer();
+  const testServer = await startTestServer();
+  process.env.TEST_SERVER_URL = testServer.url;
 
   return async () => {
     stopPreviewServer?.();
-    await stopTestServer();
+    await testServer.stop();
   };
 };
