@@ -46,9 +46,12 @@ test('a photo attached on a phone is displayed in the console', async ({
 
 test('arrow keys step through the photo viewer', async ({ page }) => {
   await openWorkOrderPage(page);
+  // The console stores identical files once.
+  const secondPhotoPath = test.info().outputPath('second.jpg');
+  await page.screenshot({ path: secondPhotoPath });
   await page
     .getByLabel('Add photos')
-    .setInputFiles([SAMPLE_PHOTO_PATH, SAMPLE_PHOTO_PATH]);
+    .setInputFiles([SAMPLE_PHOTO_PATH, secondPhotoPath]);
   await page.getByText('Photos saved').waitFor();
   await page.waitForLoadState();
   await page.getByRole('link', { name: 'Photo 1' }).press('Enter');
