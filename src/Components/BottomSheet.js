@@ -16,7 +16,9 @@ import SheetSurface from './SheetSurface';
 const BottomSheet = ({ visible, onClose, ...contentProps }) => {
   const sheetId = useId();
   const registerOpenSheet = useRegisterOpenSheet();
-  const [isMounted, setIsMounted] = useState(false);
+  // 'closed', 'open' or 'closing'. The library cannot cancel its closing animation, so a sheet that
+  // is shown again during that animation waits for it to end.
+  const [phase, setPhase] = useState('closed');
   // The content stays as it was during the closing animation, when its record may be gone.
   const lastVisiblePropsRef = useRef(contentProps);
 
@@ -27,11 +29,13 @@ const BottomSheet = ({ visible, onClose, ...contentProps }) => {
   });
 
   useEffect(() => {
-    if (visible && !isMounted) {
+    if (visible && phase === 'closed') {
       Keyboard.dismiss();
-      setIsMounted(true);
+      setPhase('open');
+    } else if (!visible && phase === 'open') {
+      setPhase('closing');
     }
-  }, [visible, isMounted]);
+  }, [visible, phase]);
 
   useEffect(
     () => (visible ? registerOpenSheet() : undefined),
@@ -40,21 +44,22 @@ const BottomSheet = ({ visible, onClose, ...contentProps }) => {
 
   useBackButton(visible ? onClose : null);
 
-  if (!isMounted) {
+  if (phase === 'closed') {
     return null;
   }
 
-  const displayedProps = visible ? contentProps : lastVisiblePropsRef.current;
+  const isOpen = visible && phase === 'open';
+  const displayedProps = isOpen ? contentProps : lastVisiblePropsRef.current;
 
   return (
     <Portal>
       <SheetSurface
         // The portal host renders its sheets as a list and gives them no keys.
         key={sheetId}
-        visible={visible}
+        visible={isOpen}
         fullHeight={displayedProps.fullHeight}
         onDismiss={onClose}
-        onClosed={() => setIsMounted(false)}
+        onClosed={() => setPhase('closed')}
       >
         <SheetContent {...displayedProps} onClose={onClose} />
       </SheetSurface>
