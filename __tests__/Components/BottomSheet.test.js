@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import BottomSheet from '../../src/Components/BottomSheet';
 import Button from '../../src/Components/Button';
@@ -77,4 +77,16 @@ test('a sheet that is reopened during its closing animation ends up open', async
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
   expect(screen.getByText('Options')).toBeOnTheScreen();
+});
+
+test('the end of a closing animation does not replace a reopened sheet', async () => {
+  await showSheet();
+  jest.useFakeTimers({ advanceTimers: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Dismiss sheet' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+  const title = await screen.findByText('Options');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(title).toBeOnTheScreen();
 });
