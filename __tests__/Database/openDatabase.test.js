@@ -4,7 +4,7 @@ import {
   getSetting,
   setSetting,
 } from '../../src/Repositories/settingsRepository';
-import { openTestStorage } from '../support/factories';
+import { openTestStorage } from '../support/storageFixtures';
 
 let database;
 let platform;

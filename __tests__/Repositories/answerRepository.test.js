@@ -1,5 +1,5 @@
 import { completeInspection } from '../../src/Repositories/inspectionRepository';
-import { openTestDraft } from '../support/draftFactory';
+import { openTestDraft } from '../support/draftFixtures';
 
 test.each([
   ['yesNo', false],

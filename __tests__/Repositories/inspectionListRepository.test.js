@@ -1,7 +1,7 @@
 import { listInspections } from '../../src/Repositories/inspectionListRepository';
 import { completeInspection } from '../../src/Repositories/inspectionRepository';
 import { markInspectionSynced } from '../../src/Repositories/syncedInspectionRepository';
-import { openTestDraft } from '../support/draftFactory';
+import { openTestDraft } from '../support/draftFixtures';
 
 test("a photo counts towards its draft's progress", async () => {
   const { database, attachPhoto } = await openTestDraft({ type: 'photo' });

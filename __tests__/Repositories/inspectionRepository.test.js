@@ -4,7 +4,7 @@ import {
   discardDraft,
   linkDraftToOccurrence,
 } from '../../src/Repositories/inspectionRepository';
-import { openTestDraft } from '../support/draftFactory';
+import { openTestDraft } from '../support/draftFixtures';
 
 test('createDraft refuses a template that is not stored', async () => {
   const { database, selection } = await openTestDraft();

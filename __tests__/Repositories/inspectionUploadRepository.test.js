@@ -1,6 +1,6 @@
 import { buildInspectionUpload } from '../../src/Repositories/inspectionUploadRepository';
 import { createId } from '../../src/Utils/createId';
-import { openTestDraft } from '../support/draftFactory';
+import { openTestDraft } from '../support/draftFixtures';
 
 const buildAnswerUploads = async ({ database, inspectionId }) =>
   (await buildInspectionUpload(database, inspectionId)).answers;

@@ -11,8 +11,8 @@ import {
   buildAccount,
   buildResource,
   buildTemplate,
-  openTestStorage,
 } from '../support/factories';
+import { openTestStorage } from '../support/storageFixtures';
 
 const TODAY = '2027-03-10';
 const TEMPLATE = buildTemplate();

@@ -16,12 +16,12 @@ import {
   createWorkOrder,
   editWorkOrder,
 } from '../../src/Repositories/workOrderRepository';
+import { createTestDraft } from '../support/draftFixtures';
+import { buildSiteComment } from '../support/factories';
 import {
-  buildSiteComment,
-  createTestDraft,
   openTestStorage,
   storeSiteWorkOrder,
-} from '../support/factories';
+} from '../support/storageFixtures';
 
 let storage;
 let database;
@@ -91,12 +91,9 @@ describe('an inspection with a photo', () => {
   let inspectionId;
 
   beforeEach(async () => {
-    const draft = await createTestDraft(database);
+    const draft = await createTestDraft(storage, { required: false });
     ({ inspectionId } = draft);
-    await addSamplePhoto(storage, {
-      ownerType: 'answer',
-      ownerId: draft.answerId,
-    });
+    await draft.attachPhoto();
   });
 
   test('is not pending while it is a draft', async () => {

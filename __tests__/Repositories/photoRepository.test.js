@@ -5,11 +5,11 @@ import {
   removePhoto,
 } from '../../src/Repositories/photoRepository';
 import { markPhotoSent } from '../../src/Repositories/photoSyncRepository';
+import { createTestDraft } from '../support/draftFixtures';
 import {
-  createTestDraft,
   openTestStorage,
   storeSiteWorkOrder,
-} from '../support/factories';
+} from '../support/storageFixtures';
 
 let storage;
 let inspectionId;
@@ -17,10 +17,11 @@ let ownerIdByType;
 
 beforeEach(async () => {
   storage = await openTestStorage();
-  const draft = await createTestDraft(storage.database);
+  const draft = await createTestDraft(storage, { required: false });
   const order = await storeSiteWorkOrder(storage.database);
   ({ inspectionId } = draft);
-  ownerIdByType = { answer: draft.answerId, workOrder: order.id };
+  const answer = await draft.readAnswer();
+  ownerIdByType = { answer: answer.id, workOrder: order.id };
 });
 
 const addPhotoTo = ownerType =>

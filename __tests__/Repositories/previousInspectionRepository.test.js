@@ -4,7 +4,7 @@ import {
   getPreviousScoresByAccountId,
   storePreviousInspections,
 } from '../../src/Repositories/previousInspectionRepository';
-import { openTestDraft } from '../support/draftFactory';
+import { openTestDraft } from '../support/draftFixtures';
 
 const storeSiteResult = ({ database, selection }, values) =>
   storePreviousInspections(database, [

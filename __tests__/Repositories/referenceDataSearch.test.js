@@ -7,12 +7,8 @@ import {
   storeGroups,
   storeResources,
 } from '../../src/Repositories/assigneeRepository';
-import {
-  buildAccount,
-  buildGroup,
-  buildResource,
-  openTestStorage,
-} from '../support/factories';
+import { buildAccount, buildGroup, buildResource } from '../support/factories';
+import { openTestStorage } from '../support/storageFixtures';
 
 let database;
 

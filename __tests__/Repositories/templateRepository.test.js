@@ -4,8 +4,9 @@ import {
   listTemplates,
   storeTemplates,
 } from '../../src/Repositories/templateRepository';
-import { openTestDraft } from '../support/draftFactory';
-import { buildTemplate, openTestStorage } from '../support/factories';
+import { openTestDraft } from '../support/draftFixtures';
+import { buildTemplate } from '../support/factories';
+import { openTestStorage } from '../support/storageFixtures';
 
 test('a deactivated template is not listed', async () => {
   const { database } = await openTestStorage();

@@ -10,8 +10,8 @@ import {
   buildAccount,
   buildResource,
   buildSiteWorkOrder,
-  openTestStorage,
 } from '../support/factories';
+import { openTestStorage } from '../support/storageFixtures';
 
 let database;
 

@@ -1,4 +1,3 @@
-import { addSamplePhoto } from '../../dev/testing/headlessPhone';
 import { discardDraft } from '../../src/Repositories/inspectionRepository';
 import { listPhotos } from '../../src/Repositories/photoRepository';
 import { getWorkOrder } from '../../src/Repositories/workOrderListRepository';
@@ -12,11 +11,11 @@ import {
   editWorkOrder,
   startWorkOrder,
 } from '../../src/Repositories/workOrderRepository';
+import { createTestDraft } from '../support/draftFixtures';
 import {
-  createTestDraft,
   openTestStorage,
   storeSiteWorkOrder,
-} from '../support/factories';
+} from '../support/storageFixtures';
 
 const NEW_ORDER = {
   id: 'new-order',
@@ -38,7 +37,7 @@ const editOrder = changes => editWorkOrder(database, { id, changes });
 
 test('a repeated create leaves the first order', async () => {
   await createWorkOrder(storage, NEW_ORDER);
-  await createWorkOrder(storage, { ...NEW_ORDER, title: 'Second tap' });
+  await createWorkOrder(storage, { ...NEW_ORDER, title: 'Second title' });
 
   expect(await getWorkOrder(database, NEW_ORDER.id)).toMatchObject({
     title: 'Broken door',
@@ -46,11 +45,8 @@ test('a repeated create leaves the first order', async () => {
 });
 
 test("copies of an answer's photos outlive the draft", async () => {
-  const { inspectionId, answerId } = await createTestDraft(database);
-  const photo = await addSamplePhoto(storage, {
-    ownerType: 'answer',
-    ownerId: answerId,
-  });
+  const { inspectionId, attachPhoto } = await createTestDraft(storage);
+  const photo = await attachPhoto();
   await createWorkOrder(storage, { ...NEW_ORDER, photoIds: [photo.id] });
 
   await discardDraft(storage, inspectionId);

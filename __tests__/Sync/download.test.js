@@ -4,33 +4,18 @@ import {
   respondWithHtml,
   respondWithJson,
 } from '../../dev/testing/faultProxy';
-import {
-  getAccount,
-  searchAccounts,
-  storeAccounts,
-} from '../../src/Repositories/accountRepository';
 import { saveAnswer } from '../../src/Repositories/answerRepository';
-import { addComment } from '../../src/Repositories/commentRepository';
 import { getInspection } from '../../src/Repositories/inspectionListRepository';
 import { createDraft } from '../../src/Repositories/inspectionRepository';
 import { storeTemplates } from '../../src/Repositories/templateRepository';
-import { storeWorkOrders } from '../../src/Repositories/workOrderDownloadRepository';
+import { countWorkOrdersByFilter } from '../../src/Repositories/workOrderListRepository';
 import {
-  countWorkOrdersByFilter,
-  getWorkOrder,
-} from '../../src/Repositories/workOrderListRepository';
-import { editWorkOrder } from '../../src/Repositories/workOrderRepository';
-import {
-  buildAccount,
   buildQuestion,
   buildSiteWorkOrder,
   buildTemplate,
 } from '../support/factories';
-import {
-  createSyncSite,
-  installFakeTimers,
-  openPhone,
-} from '../support/phoneFixtures';
+import { createSyncSite, openPhone } from '../support/phoneFixtures';
+import { installFakeTimers } from '../support/timers';
 
 const WORK_ORDERS_PATH = '/sync/workorders';
 
@@ -175,84 +160,4 @@ test('200 autosaves during a download of 5,000 rows all persist', async () => {
     Array(200).fill({ value: true }),
   );
   expect(await countOrders()).toBe(5001);
-});
-
-describe('after the site is restored from a backup that lacks an order', () => {
-  let id;
-
-  beforeEach(async () => {
-    const lostOrder = buildSiteWorkOrder({
-      title: 'Lost order',
-      accountId: site.accounts[0].id,
-      version: 3,
-    });
-    ({ id } = lostOrder);
-    await storeWorkOrders(phone.database, [lostOrder]);
-    await site.invalidateCursors();
-  });
-
-  const findSiteOrder = async () =>
-    (await site.getState()).workOrders.find(order => order.id === id);
-
-  test('the order is removed if it is clean', async () => {
-    await phone.sync.syncNow();
-
-    expect(await getWorkOrder(phone.database, id)).toBeNull();
-    expect(await countOrders()).toBe(1);
-  });
-
-  test('the order is removed only when the full download has finished', async () => {
-    phone.proxy.addRule({
-      path: WORK_ORDERS_PATH,
-      skipCount: 1,
-      count: 1,
-      fault: dropRequest,
-    });
-    await phone.sync.syncNow();
-    expect(await countOrders()).toBe(2);
-
-    await phone.restart();
-
-    expect(await countOrders()).toBe(1);
-  });
-
-  test('the order is sent in full if it has an unsent edit', async () => {
-    await editWorkOrder(phone.database, {
-      id,
-      changes: { priority: 'urgent' },
-    });
-
-    await phone.sync.syncNow();
-
-    expect(await findSiteOrder()).toMatchObject({
-      title: 'Lost order',
-      priority: 'urgent',
-    });
-  });
-
-  test('the order is sent in full if it has an unsent comment', async () => {
-    await addComment(phone.database, {
-      workOrderId: id,
-      body: 'Part ordered.',
-    });
-
-    await phone.sync.syncNow();
-    await phone.sync.syncNow();
-
-    expect(await findSiteOrder()).toMatchObject({ title: 'Lost order' });
-  });
-
-  test('a lost account leaves the picker and keeps its name', async () => {
-    const account = buildAccount({ name: 'Lost annexe' });
-    await storeAccounts(phone.database, [account]);
-
-    await phone.sync.syncNow();
-
-    expect(
-      await searchAccounts(phone.database, { searchText: 'annexe', limit: 10 }),
-    ).toEqual([]);
-    expect(await getAccount(phone.database, account.id)).toMatchObject({
-      name: 'Lost annexe',
-    });
-  });
 });

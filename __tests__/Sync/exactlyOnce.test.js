@@ -1,23 +1,14 @@
 import { dropRequest, dropResponse } from '../../dev/testing/faultProxy';
-import { addComment } from '../../src/Repositories/commentRepository';
-import { getInspection } from '../../src/Repositories/inspectionListRepository';
-import { completeInspection } from '../../src/Repositories/inspectionRepository';
 import { countPendingRecords } from '../../src/Repositories/pendingRecordRepository';
 import { getWorkOrder } from '../../src/Repositories/workOrderListRepository';
+import { editWorkOrder } from '../../src/Repositories/workOrderRepository';
 import {
-  closeWorkOrder,
-  editWorkOrder,
-} from '../../src/Repositories/workOrderRepository';
-import {
-  addWorkOrderPhoto,
-  createAnsweredDraft,
   createCompletedInspection,
-  createLocalWorkOrder,
   createSyncSite,
   openPhone,
+  saveOneOfEachUpload,
+  UPLOAD_PATHS,
 } from '../support/phoneFixtures';
-
-const UPLOAD_PATHS = ['/photos', '/comments', '/workorders', '/inspections'];
 
 let site;
 let phone;
@@ -26,18 +17,6 @@ beforeEach(async () => {
   site = await createSyncSite({ workOrders: [] });
   phone = await openPhone(site);
 });
-
-const saveOneOfEachUpload = async () => {
-  const workOrderId = await createLocalWorkOrder(phone);
-  await addWorkOrderPhoto(phone, workOrderId);
-  await addComment(phone.database, { workOrderId, body: 'Part ordered.' });
-  await closeWorkOrder(phone.database, {
-    id: workOrderId,
-    resolution: 'Fixed.',
-  });
-  const inspectionId = await createCompletedInspection(phone);
-  return { workOrderId, inspectionId };
-};
 
 const expectOneOfEachOnSite = async () => {
   const state = await site.getState();
@@ -49,38 +28,10 @@ const expectOneOfEachOnSite = async () => {
   expect(await countPendingRecords(phone.database)).toBe(0);
 };
 
-test('a run uploads photos, comments, work orders and inspections, then downloads', async () => {
-  await saveOneOfEachUpload();
-  phone.proxy.clearRequests();
-
-  await phone.sync.syncNow();
-
-  const paths = phone.proxy.listRequests().map(request => request.path);
-  expect(paths.slice(0, 5)).toEqual([
-    ...UPLOAD_PATHS,
-    expect.stringMatching('^/sync/'),
-  ]);
-});
-
-test('uploaded records show as synced', async () => {
-  const { workOrderId, inspectionId } = await saveOneOfEachUpload();
-
-  await phone.sync.syncNow();
-
-  expect(await getWorkOrder(phone.database, workOrderId)).toMatchObject({
-    status: 'closedSynced',
-    number: expect.stringMatching(/^WO-\d+$/),
-    isPending: false,
-  });
-  expect(await getInspection(phone.database, inspectionId)).toMatchObject({
-    status: 'synced',
-  });
-});
-
 test.each(UPLOAD_PATHS)(
   'a lost response from %s leaves one record and one notice for each party',
   async path => {
-    await saveOneOfEachUpload();
+    await saveOneOfEachUpload(phone);
     phone.proxy.addRule({
       method: 'POST',
       path,
@@ -99,7 +50,7 @@ test.each(UPLOAD_PATHS)(
 test.each(UPLOAD_PATHS)(
   'ten concurrent copies of a request to %s store one row',
   async path => {
-    await saveOneOfEachUpload();
+    await saveOneOfEachUpload(phone);
     let responses;
     const sendTenCopies = async forward => {
       responses = await Promise.all(
@@ -158,42 +109,4 @@ describe('when the connection drops after photo 4 of 20', () => {
     expect(phone.proxy.listRequests({ path: '/photos' })).toHaveLength(16);
     expect((await site.getState()).photos).toHaveLength(20);
   });
-});
-
-test("a draft's photos stay on the phone", async () => {
-  await createAnsweredDraft(phone, { photosPerAnswer: 1 });
-
-  await phone.sync.syncNow();
-
-  expect(phone.proxy.listRequests({ path: '/photos' })).toEqual([]);
-});
-
-test('a draft uploads with its own version after the template is changed and deactivated', async () => {
-  const inspectionId = await createAnsweredDraft(phone);
-  const [{ id, name }] = site.templates;
-  const questions = [{ text: 'Rate the signs', type: 'score', maxScore: 5 }];
-  await site.publishTemplate({
-    id,
-    name,
-    sections: [{ title: 'Signs', questions }],
-  });
-  await site.deactivateTemplate(id);
-  await phone.sync.syncNow();
-
-  await completeInspection(phone.database, inspectionId);
-  await phone.sync.syncNow();
-
-  const [inspection] = (await site.getState()).inspections;
-  expect(inspection.templateVersion).toBe(1);
-  expect(Number(inspection.scorePercent)).toBe(100);
-});
-
-test('photos upload after the documents directory moves and the cache is cleared', async () => {
-  await createCompletedInspection(phone, { photosPerAnswer: 1 });
-  phone.platform.fileStorage.relocateDirectory();
-  phone.platform.clearCacheDirectory();
-
-  await phone.restart();
-
-  expect((await site.getState()).photos).toHaveLength(4);
 });

@@ -4,8 +4,8 @@ import {
   addWorkOrderPhoto,
   createSyncSite,
   openPhone,
-  waitUntil,
 } from '../support/phoneFixtures';
+import { waitUntil } from '../support/timers';
 
 let phone;
 let otherPhotoId;

@@ -7,11 +7,11 @@ import { markPhotoSent } from '../../src/Repositories/photoSyncRepository';
 import { markInspectionSynced } from '../../src/Repositories/syncedInspectionRepository';
 import { getWorkOrder } from '../../src/Repositories/workOrderListRepository';
 import { pruneOldData } from '../../src/Sync/pruneOldData';
+import { createTestDraft } from '../support/draftFixtures';
 import {
-  createTestDraft,
   openTestStorage,
   storeSiteWorkOrder,
-} from '../support/factories';
+} from '../support/storageFixtures';
 
 const DAY_0 = '2027-03-01T12:00:00+00:00';
 const DAY_29 = '2027-03-30T12:00:00+00:00';
@@ -87,12 +87,9 @@ describe('an inspection synced more than 30 days ago', () => {
   let photo;
 
   beforeEach(async () => {
-    const draft = await createTestDraft(database);
+    const draft = await createTestDraft(storage, { required: false });
     ({ inspectionId } = draft);
-    photo = await addSamplePhoto(storage, {
-      ownerType: 'answer',
-      ownerId: draft.answerId,
-    });
+    photo = await draft.attachPhoto();
     await completeInspection(database, inspectionId);
     await markInspectionSynced(database, {
       serverId: inspectionId,

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { startFaultProxy } from '../../dev/testing/faultProxy';
 import {
   addSamplePhoto,
@@ -6,51 +5,32 @@ import {
 } from '../../dev/testing/headlessPhone';
 import { createTestSite } from '../../dev/testing/testSite';
 import { saveAnswer } from '../../src/Repositories/answerRepository';
+import { addComment } from '../../src/Repositories/commentRepository';
+import { listConflictNotices } from '../../src/Repositories/conflictNoticeRepository';
 import { getInspection } from '../../src/Repositories/inspectionListRepository';
 import {
   completeInspection,
   createDraft,
 } from '../../src/Repositories/inspectionRepository';
-import { createWorkOrder } from '../../src/Repositories/workOrderRepository';
+import {
+  closeWorkOrder,
+  createWorkOrder,
+} from '../../src/Repositories/workOrderRepository';
 import { createId } from '../../src/Utils/createId';
+import { closeAfterTest } from './closeAfterTest';
 
-const POLL_INTERVAL_MS = 20;
-const MAX_POLL_COUNT = 1500;
+/** In the order of a sync run. */
+export const UPLOAD_PATHS = [
+  '/photos',
+  '/comments',
+  '/workorders',
+  '/inspections',
+];
+
 const QUESTIONS = ['exits', 'stairs', 'corridors', 'ramps'].map(area => ({
   text: `Are the ${area} clear?`,
   type: 'yesNo',
 }));
-
-const openResources = [];
-
-afterEach(async () => {
-  jest.useRealTimers();
-  for (const resource of openResources.splice(0).reverse()) {
-    await resource.close();
-  }
-});
-
-export const closeAfterTest = resource => {
-  openResources.push(resource);
-  return resource;
-};
-
-/** Fakes only `setTimeout` and the clock, so that requests to the test server still complete. */
-export const installFakeTimers = options =>
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
-    ...options,
-  });
-
-/** Polls with Node's own timer, which `installFakeTimers` leaves running. */
-export const waitUntil = async isSatisfied => {
-  for (let attempt = 0; !(await isSatisfied()); attempt += 1) {
-    if (attempt === MAX_POLL_COUNT) {
-      throw new Error(`Timed out waiting for ${isSatisfied}`);
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
-};
 
 /** A site with one template of four questions and one unassigned work order. */
 export const createSyncSite = options =>
@@ -71,6 +51,10 @@ export const openPhone = async (site, username = 'technician') => {
   const phone = await openHeadlessPhone({ login: proxy.getLogin(username) });
   return closeAfterTest(Object.assign(phone, { site, proxy }));
 };
+
+/** Counts the runs that reached their download since `phone.proxy.clearRequests()`. */
+export const countSyncRuns = ({ proxy }) =>
+  proxy.listRequests({ path: '/sync/workorders' }).length;
 
 export const createLocalWorkOrder = (phone, fields) =>
   createWorkOrder(phone, {
@@ -107,4 +91,23 @@ export const createCompletedInspection = async (phone, options) => {
   const inspectionId = await createAnsweredDraft(phone, options);
   await completeInspection(phone.database, inspectionId);
   return inspectionId;
+};
+
+/** The values that the site replaced, from all of the phone's conflict notices. */
+export const listReplacedValues = async ({ database }) =>
+  (await listConflictNotices(database)).flatMap(
+    notice => notice.replacedValues,
+  );
+
+/** Leaves one request pending for each of `UPLOAD_PATHS`. */
+export const saveOneOfEachUpload = async phone => {
+  const workOrderId = await createLocalWorkOrder(phone);
+  await addWorkOrderPhoto(phone, workOrderId);
+  await addComment(phone.database, { workOrderId, body: 'Part ordered.' });
+  await closeWorkOrder(phone.database, {
+    id: workOrderId,
+    resolution: 'Fixed.',
+  });
+  const inspectionId = await createCompletedInspection(phone);
+  return { workOrderId, inspectionId };
 };

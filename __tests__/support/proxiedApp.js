@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { respondWithJson, startFaultProxy } from '../../dev/testing/faultProxy';
+import { closeAfterTest } from './closeAfterTest';
 import { addWorkOrder } from './pendingRecordSteps';
-import { closeAfterTest, createSyncSite } from './phoneFixtures';
+import { createSyncSite } from './phoneFixtures';
 import { renderApp } from './renderApp';
 import { openTab, signIn } from './shellSteps';
 

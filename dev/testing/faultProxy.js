@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
+const FINAL_TEXT_FRAME = 0x81;
 
 /**
  * A fault decides what becomes of one request. `forward(headers?)` sends it to the site.
@@ -99,6 +100,7 @@ export const startFaultProxy = async site => {
   const requests = [];
   const sockets = new Set();
   const webSockets = new Set();
+  let webSocketRequestCount = 0;
   let areWebSocketsRefused = false;
   let rules = [];
 
@@ -133,6 +135,7 @@ export const startFaultProxy = async site => {
   );
   server.on('connection', socket => trackSocket(sockets, socket));
   server.on('upgrade', (request, socket) => {
+    webSocketRequestCount += 1;
     trackSocket(webSockets, socket);
     if (areWebSocketsRefused) {
       socket.destroy();
@@ -162,7 +165,14 @@ export const startFaultProxy = async site => {
       requests.length = 0;
     },
 
-    countWebSockets: () => webSockets.size,
+    countOpenWebSockets: () => webSockets.size,
+    countWebSocketRequests: () => webSocketRequestCount,
+    /** Sends `text`, of at most 125 ASCII characters, to the phone as if the site had sent it. */
+    sendWebSocketMessage: text => {
+      const header = Buffer.from([FINAL_TEXT_FRAME, text.length]);
+      const frame = Buffer.concat([header, Buffer.from(text)]);
+      webSockets.forEach(socket => socket.write(frame));
+    },
     refuseWebSockets: () => {
       areWebSocketsRefused = true;
     },

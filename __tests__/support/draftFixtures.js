@@ -1,20 +1,15 @@
+import { addSamplePhoto } from '../../dev/testing/headlessPhone';
 import { saveAnswer } from '../../src/Repositories/answerRepository';
 import { getInspection } from '../../src/Repositories/inspectionListRepository';
 import { createDraft } from '../../src/Repositories/inspectionRepository';
-import { addPhoto } from '../../src/Repositories/photoRepository';
 import { storeTemplates } from '../../src/Repositories/templateRepository';
 import { createId } from '../../src/Utils/createId';
-import {
-  buildQuestion,
-  buildTemplate,
-  openTestStorage,
-  TEST_PROFILE,
-} from './factories';
+import { buildQuestion, buildTemplate } from './factories';
+import { openTestStorage, TEST_PROFILE } from './storageFixtures';
 
-/** Opens a database that holds a draft with one question. Its functions act on that question. */
-export const openTestDraft = async questionValues => {
-  const storage = await openTestStorage();
-  const { database, platform } = storage;
+/** Adds a draft with one question to `storage`. The result's functions act on that question. */
+export const createTestDraft = async (storage, questionValues) => {
+  const { database } = storage;
   const question = buildQuestion(questionValues);
   const template = buildTemplate({ questions: [question] });
   const selection = {
@@ -45,15 +40,11 @@ export const openTestDraft = async questionValues => {
         ...fields,
       }),
     attachPhoto: async () => {
-      const [uri] = await platform.photoPicker.takePhoto();
       const { id: ownerId } = await readAnswer();
-      return addPhoto(storage, {
-        ownerType: 'answer',
-        ownerId,
-        uri,
-        width: 640,
-        height: 480,
-      });
+      return addSamplePhoto(storage, { ownerType: 'answer', ownerId });
     },
   };
 };
+
+export const openTestDraft = async questionValues =>
+  createTestDraft(await openTestStorage(), questionValues);
