@@ -108,7 +108,7 @@ export const listUnfinishedWorkOrdersFromTemplate = (
 export const getWorkOrder = async (database, workOrderId) => {
   const row = await database.getFirst(
     `SELECT ${SUMMARY_COLUMNS},
-       description, resolution, completedByName, createdAt, updatedAt,
+       description, resolution, completedByName, createdAt, updatedAt, syncErrorMessage,
        accountId, accounts.address AS accountAddress, sourceTemplateId, sourceTemplateName,
        EXISTS (SELECT 1 FROM inspections WHERE id = sourceInspectionId) AS hasSourceInspection,
        iif(workOrderId IS NULL, version, baseVersion) AS version
