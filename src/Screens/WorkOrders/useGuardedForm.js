@@ -8,14 +8,12 @@ import { saveOrReportError } from './saveOrReportError';
  * `onSaved` leaves the screen once that has succeeded.
  */
 const useGuardedForm = ({ defaultValues, onSave, onSaved, onInvalid }) => {
-  const { control, formState, handleSubmit, setValue } = useForm({
-    defaultValues,
-  });
-  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const form = useForm({ defaultValues });
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
   // The button can still be pressed while the screen animates away.
   const isSavedRef = useRef(false);
 
-  const submitForm = handleSubmit(async values => {
+  const submitForm = form.handleSubmit(async values => {
     if (!isSavedRef.current && (await saveOrReportError(onSave(values)))) {
       isSavedRef.current = true;
       guard.allowLeaving();
@@ -23,13 +21,7 @@ const useGuardedForm = ({ defaultValues, onSave, onSaved, onInvalid }) => {
     }
   }, onInvalid);
 
-  return {
-    control,
-    setValue,
-    guard,
-    submitForm,
-    isSubmitting: formState.isSubmitting,
-  };
+  return { form, guard, submitForm };
 };
 
 export default useGuardedForm;

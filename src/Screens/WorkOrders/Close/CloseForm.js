@@ -17,17 +17,15 @@ const CloseForm = ({ workOrder }) => {
   const [openedVersion] = useState(workOrder.version);
   const [closeWorkOrder, { isSuccess: isClosedByUser }] =
     useCloseWorkOrderMutation();
-  const { control, setValue, guard, submitForm, isSubmitting } = useGuardedForm(
-    {
-      defaultValues: { resolution: '' },
-      onSave: ({ resolution }) =>
-        closeWorkOrder({ id: workOrder.id, resolution, openedVersion }),
-      onSaved: () => {
-        showSuccessToast('Work order completed.');
-        navigation.goBack();
-      },
+  const { form, guard, submitForm } = useGuardedForm({
+    defaultValues: { resolution: '' },
+    onSave: ({ resolution }) =>
+      closeWorkOrder({ id: workOrder.id, resolution, openedVersion }),
+    onSaved: () => {
+      showSuccessToast('Work order completed.');
+      navigation.goBack();
     },
-  );
+  });
 
   return (
     <Screen
@@ -39,7 +37,7 @@ const CloseForm = ({ workOrder }) => {
         <Button
           grow
           title="Close work order"
-          loading={isSubmitting}
+          loading={form.formState.isSubmitting}
           onPress={submitForm}
         />
       }
@@ -60,8 +58,8 @@ const CloseForm = ({ workOrder }) => {
       />
       <ResolutionField
         workOrderId={workOrder.id}
-        control={control}
-        setValue={setValue}
+        control={form.control}
+        setValue={form.setValue}
       />
       <FinishedWorkPhotos workOrderId={workOrder.id} />
       <Tag

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import FormTextField from '../../../Components/FormTextField';
 import { TEXT_LIMITS } from '../../../Domain/text';
 import { createTextRules } from '../../../Utils/textValidation';
-import useTextBackup from '../useTextBackup';
+import useInputBackup from '../useInputBackup';
 
 const FIELD_NAME = 'resolution';
 
@@ -13,10 +13,9 @@ const ResolutionField = ({ workOrderId, control, setValue }) => {
     storedText => setValue(FIELD_NAME, storedText, { shouldDirty: true }),
     [setValue],
   );
-  useTextBackup({
-    workOrderId,
-    fieldName: FIELD_NAME,
-    text,
+  useInputBackup({
+    backupKey: `${workOrderId}/${FIELD_NAME}`,
+    getUnsavedInput: () => text,
     onRestore: restoreText,
   });
 

@@ -12,7 +12,7 @@ import {
   getCounterLimit,
 } from '../../../Utils/textValidation';
 import { saveOrReportError } from '../saveOrReportError';
-import useTextBackup from '../useTextBackup';
+import useInputBackup from '../useInputBackup';
 
 const CommentComposer = ({ workOrderId, isEditable }) => {
   const [body, setBody] = useState('');
@@ -20,10 +20,9 @@ const CommentComposer = ({ workOrderId, isEditable }) => {
   const hasText = countCharacters(body) > 0;
   const error = describeTextError('comment', body);
   const guard = useUnsavedChangesGuard(hasText);
-  useTextBackup({
-    workOrderId,
-    fieldName: 'comment',
-    text: body,
+  useInputBackup({
+    backupKey: `${workOrderId}/comment`,
+    getUnsavedInput: () => body,
     onRestore: setBody,
   });
 

@@ -19,16 +19,16 @@ const describeSiteChange = (initialValues, workOrder) => {
 const ExistingWorkOrderForm = ({ workOrder }) => {
   const navigation = useNavigation();
   // A download must neither reset the form nor advance the version that the edit is based on.
-  const [openedWorkOrder] = useState(workOrder);
+  const [baseWorkOrder, setBaseWorkOrder] = useState(workOrder);
   const [editWorkOrder, { isSuccess: isSaved }] = useEditWorkOrderMutation();
-  const initialValues = toFormValues(openedWorkOrder);
+  const initialValues = toFormValues(baseWorkOrder);
   const siteChange = describeSiteChange(initialValues, workOrder);
 
   const saveChanges = values =>
     editWorkOrder({
       id: workOrder.id,
       changes: getChangedFields(initialValues, values),
-      openedVersion: openedWorkOrder.version,
+      openedVersion: baseWorkOrder.version,
     });
 
   return (
@@ -36,6 +36,11 @@ const ExistingWorkOrderForm = ({ workOrder }) => {
       title="Edit work order"
       subtitle={workOrder.number}
       initialValues={initialValues}
+      backupOptions={{
+        backupKey: `${workOrder.id}/form`,
+        baseWorkOrder,
+        setBaseWorkOrder,
+      }}
       notice={
         siteChange &&
         !isSaved && (

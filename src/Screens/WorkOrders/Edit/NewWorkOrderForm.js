@@ -7,6 +7,11 @@ import { createId } from '../../../Utils/createId';
 import SourcePhotosField from './SourcePhotosField';
 import WorkOrderForm from './WorkOrderForm';
 
+const buildBackupKey = ({ sourceInspectionId, sourceQuestionId }) =>
+  sourceInspectionId
+    ? `${sourceInspectionId}/${sourceQuestionId}/form`
+    : 'newWorkOrder/form';
+
 const NewWorkOrderForm = ({ prefill = {} }) => {
   const navigation = useNavigation();
   // One id for the life of the form makes a repeated save idempotent.
@@ -17,6 +22,7 @@ const NewWorkOrderForm = ({ prefill = {} }) => {
     <WorkOrderForm
       title="New work order"
       initialValues={toFormValues(prefill)}
+      backupOptions={{ backupKey: buildBackupKey(prefill) }}
       notice={
         prefill.sourceInspectionId && (
           <Notice

@@ -10,24 +10,28 @@ import AssigneeField from './AssigneeField';
 import DueDateField from './DueDateField';
 import LimitedTextField from './LimitedTextField';
 import PriorityField from './PriorityField';
+import useFormBackup from './useFormBackup';
 
 const WorkOrderForm = ({
   title,
   subtitle,
   initialValues,
+  backupOptions,
   notice,
   onSave,
   onSaved,
   children,
 }) => {
   const scrollRef = useRef(null);
-  const { control, guard, submitForm, isSubmitting } = useGuardedForm({
+  const { form, guard, submitForm } = useGuardedForm({
     defaultValues: initialValues,
     onSave,
     onSaved,
     // Every field that can be invalid is at the top of the form.
     onInvalid: () => scrollRef.current.scrollTo({ y: 0 }),
   });
+  const { control, formState } = form;
+  useFormBackup(form, backupOptions);
 
   return (
     <Screen
@@ -37,7 +41,12 @@ const WorkOrderForm = ({
       subtitle={subtitle}
       back="close"
       footer={
-        <Button grow title="Save" loading={isSubmitting} onPress={submitForm} />
+        <Button
+          grow
+          title="Save"
+          loading={formState.isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <View style={styles.fields}>
