@@ -1,3 +1,5 @@
+import { NativeModules, ReactNativeVersion } from 'react-native';
+
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/lib/module/mock'),
 );
@@ -9,10 +11,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// @react-navigation/stack reads this deprecated export when it is imported. The app does not use it.
-const printWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) {
-    printWarning(message, ...details);
-  }
-};
+// React Native's Jest preset reports version 1000.0.0, for which @react-navigation/stack uses a
+// deprecated API that it avoids on the installed version.
+const { major, minor, patch } = ReactNativeVersion;
+NativeModules.PlatformConstants.getConstants = () => ({
+  reactNativeVersion: { major, minor, patch },
+});
