@@ -22,10 +22,13 @@ def list_work_orders() -> str:
     work_order_filter = _get_filter()
     empty_filter = WorkOrderFilter(work_order_filter.today, work_order_filter.view)
     assignee_choices = build_assignee_choices(_get_assignee() or Assignee())
+    counts = work_order_lists.count_work_orders_by_view(work_order_filter)
     return render_template(
         "console/work_orders/list.html",
-        page=work_order_lists.list_work_orders(work_order_filter, get_page_number()),
-        counts=work_order_lists.count_work_orders_by_view(work_order_filter),
+        page=work_order_lists.list_work_orders(
+            work_order_filter, get_page_number(), counts[work_order_filter.view]
+        ),
+        counts=counts,
         view=work_order_filter.view,
         is_filtered=work_order_filter != empty_filter,
         account=get_record_argument(Account, "account"),

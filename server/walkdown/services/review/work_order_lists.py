@@ -43,7 +43,10 @@ class WorkOrderFilter:
     creation_period: Period | None = None
 
 
-def list_work_orders(work_order_filter: WorkOrderFilter, page_number: int) -> Page[WorkOrder]:
+def list_work_orders(
+    work_order_filter: WorkOrderFilter, page_number: int, total_count: int
+) -> Page[WorkOrder]:
+    """`total_count` is the view's count from `count_work_orders_by_view`."""
     statement = (
         select(WorkOrder)
         .join(WorkOrder.account, isouter=True)
@@ -55,7 +58,7 @@ def list_work_orders(work_order_filter: WorkOrderFilter, page_number: int) -> Pa
             selectinload(WorkOrder.assignee_group),
         )
     )
-    return paginate_scalars(statement, page_number)
+    return paginate_scalars(statement, page_number, total_count)
 
 
 def count_work_orders_by_view(work_order_filter: WorkOrderFilter) -> dict[WorkOrderView, int]:
