@@ -15,9 +15,11 @@ from walkdown.console.setup import (
     template_import,
     template_list,
 )
+from walkdown.console.setup.record_form import lock_submitted_record
 
 setup_blueprint = Blueprint("setup", __name__, template_folder="templates")
 setup_blueprint.before_request(require_admin)
+setup_blueprint.before_request(lock_submitted_record)
 
 for module in (
     account_import,

@@ -3,9 +3,10 @@ from uuid import UUID
 from flask import Blueprint, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
-from walkdown.console.fields import ConsoleForm, TextField, limit_length, render_form, require_value
+from walkdown.console.fields import TextField, limit_length, render_form, require_value
 from walkdown.console.setup.fields import GroupField, catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
+from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.limits import MAX_ACCOUNT_CODE_LENGTH, MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
 from walkdown.models import Account
 from walkdown.services.records import get_record
@@ -15,7 +16,7 @@ from walkdown.services.setup.accounts import AccountValues, save_account, set_ac
 blueprint = Blueprint("accounts", __name__, url_prefix="/accounts")
 
 
-class AccountForm(ConsoleForm):
+class AccountForm(RecordForm):
     name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
     code = TextField(
         "Code", [require_value("Enter a code."), limit_length(MAX_ACCOUNT_CODE_LENGTH)]
@@ -39,7 +40,7 @@ def list_accounts() -> ResponseReturnValue:
 @blueprint.route("/<uuid:account_id>", methods=["GET", "POST"])
 def edit_account(account_id: UUID | None = None) -> ResponseReturnValue:
     account = get_record(Account, account_id) if account_id else None
-    form = AccountForm(obj=account)
+    form = AccountForm(account)
     if form.validate_on_submit():
         with catch_field_errors(form):
             account = save_account(form.build_values(), account)

@@ -3,8 +3,9 @@ from uuid import UUID
 from flask import Blueprint, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
-from walkdown.console.fields import ConsoleForm, TextField, limit_length, render_form, require_value
+from walkdown.console.fields import TextField, limit_length, render_form, require_value
 from walkdown.console.setup.fields import catch_field_errors
+from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import Group
 from walkdown.services.records import get_record
@@ -13,7 +14,7 @@ from walkdown.services.setup.groups import list_group_summaries, save_group, set
 blueprint = Blueprint("groups", __name__, url_prefix="/groups")
 
 
-class GroupForm(ConsoleForm):
+class GroupForm(RecordForm):
     name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
 
 
@@ -26,7 +27,7 @@ def list_groups() -> ResponseReturnValue:
 @blueprint.route("/<uuid:group_id>", methods=["GET", "POST"])
 def edit_group(group_id: UUID | None = None) -> ResponseReturnValue:
     group = get_record(Group, group_id) if group_id else None
-    form = GroupForm(obj=group)
+    form = GroupForm(group)
     if form.validate_on_submit():
         with catch_field_errors(form):
             group = save_group(form.data["name"], group)

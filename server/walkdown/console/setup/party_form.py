@@ -4,12 +4,12 @@ from wtforms import BooleanField, Field, RadioField, ValidationError
 
 from walkdown.console.fields import (
     AccountField,
-    ConsoleForm,
     TextField,
     limit_length,
     require_value,
 )
 from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_address
+from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.enums import NoticeChannel
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import InterestedParty
@@ -22,7 +22,7 @@ ADDRESS_FIELD_NAMES = {NoticeChannel.EMAIL: "email_address", NoticeChannel.SMS: 
 PHONE_NUMBER_PATTERN = re.compile(r"[+(]{0,2}([0-9][ ()./-]{0,3}){7,15}")
 
 
-class PartyForm(ConsoleForm):
+class PartyForm(RecordForm):
     name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
     channel = RadioField(
         "Send by", choices=CHANNEL_LABELS, coerce=NoticeChannel, default=NoticeChannel.EMAIL
@@ -35,7 +35,7 @@ class PartyForm(ConsoleForm):
 
     def __init__(self, party: InterestedParty | None) -> None:
         address_data = {ADDRESS_FIELD_NAMES[party.channel]: party.address} if party else {}
-        super().__init__(obj=party, **address_data)
+        super().__init__(party, **address_data)
 
     def validate_email_address(self, field: Field) -> None:
         if self.channel.data == NoticeChannel.EMAIL and not is_email_address(field.data or ""):

@@ -3,12 +3,12 @@ from wtforms.validators import StopValidation
 
 from walkdown.console.fields import (
     PASSWORD_VALIDATORS,
-    ConsoleForm,
     TextField,
     limit_length,
     require_value,
 )
 from walkdown.console.setup.fields import GroupField
+from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.enums import Role
 from walkdown.domain.limits import MAX_NAME_LENGTH, MAX_USERNAME_LENGTH
 from walkdown.models import Resource, User
@@ -31,7 +31,7 @@ def skip_unchanged_password(form: "PersonForm", field: Field) -> None:
         raise StopValidation
 
 
-class PersonForm(ConsoleForm):
+class PersonForm(RecordForm):
     name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
     group_id = GroupField("Group")
     has_login = BooleanField("Can sign in")
@@ -51,7 +51,7 @@ class PersonForm(ConsoleForm):
 
     def __init__(self, resource: Resource | None, user: User | None) -> None:
         login_data = {"username": user.username, "role": user.role} if user else {}
-        super().__init__(obj=resource, has_login=resource is None, **login_data)
+        super().__init__(resource, has_login=resource is None, **login_data)
         self.existing_user = user
         if user:
             self.password.label.text = "New password (optional)"

@@ -11,6 +11,7 @@ from walkdown.console.fields import (
     require_value,
 )
 from walkdown.console.setup.fields import parse_optional_id
+from walkdown.console.setup.record_form import RecordForm
 from walkdown.console.setup.recurrence_text import SHORT_WEEKDAY_NAMES
 from walkdown.domain.enums import Frequency
 from walkdown.domain.recurrence import Recurrence
@@ -43,7 +44,7 @@ class RecurrenceForm(ConsoleForm):
         return Recurrence(data["frequency"], data["start_date"], data["weekdays"] or [])
 
 
-class ScheduleForm(RecurrenceForm):
+class ScheduleForm(RecordForm, RecurrenceForm):
     template_id = SelectField(
         "Template", [require_value("Choose a template.")], coerce=parse_optional_id
     )
@@ -52,7 +53,7 @@ class ScheduleForm(RecurrenceForm):
 
     def __init__(self, schedule: Schedule | None) -> None:
         assignee = schedule and Assignee(schedule.assignee_resource_id, schedule.assignee_group_id)
-        super().__init__(obj=schedule, assignee=assignee, start_date=get_tenant().today)
+        super().__init__(schedule, assignee=assignee, start_date=get_tenant().today)
         self.template_names = {
             str(template.id): template.name
             for template in list_all_templates()

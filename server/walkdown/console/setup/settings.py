@@ -5,8 +5,9 @@ from wtforms.fields.choices import SelectChoice
 from wtforms.validators import URL, Optional, Regexp
 
 from walkdown.console.access import get_tenant
-from walkdown.console.fields import ConsoleForm, TextField, limit_length, render_form, require_value
+from walkdown.console.fields import TextField, limit_length, render_form, require_value
 from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_address
+from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.services.setup.site_settings import SiteSettings, save_site_settings
 from walkdown.services.tenants import list_time_zone_names
@@ -27,7 +28,7 @@ def list_time_zone_choices() -> list[SelectChoice]:
     return sorted(choices, key=lambda choice: choice.label)
 
 
-class SettingsForm(ConsoleForm):
+class SettingsForm(RecordForm):
     name = TextField(
         "Organisation name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)]
     )
@@ -65,7 +66,7 @@ class SettingsForm(ConsoleForm):
 
 @blueprint.route("", methods=["GET", "POST"])
 def edit_settings() -> ResponseReturnValue:
-    form = SettingsForm(obj=get_tenant())
+    form = SettingsForm(get_tenant())
     if form.validate_on_submit():
         save_site_settings(get_tenant(), form.build_values())
         flash("Saved the settings.")

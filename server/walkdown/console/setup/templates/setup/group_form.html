@@ -10,7 +10,7 @@
 {% block content %}
   <div class="columns form-columns">
     {% call ui.card() %}
-      {% call forms.form(guard=True) %}
+      {% call setup.record_form(form) %}
         {{ forms.field(form.name, autocomplete="off", autofocus=not group) }}
         {{ forms.footer("Save group", url_for(".list_groups")) }}
       {% endcall %}

@@ -25,6 +25,28 @@
   {% endcall %}
 {%- endmacro %}
 
+{# The <form> of a RecordForm. Other keyword arguments are those of `forms.form`. #}
+{% macro record_form(form) -%}
+  {% set fields = caller() %}
+  {% call forms.form(guard=True, **kwargs) %}
+    {{ form.base_values }}
+    {% if form.missed_changes %}
+      <div role="alert">
+        {% call ui.banner("warning", form.form_errors[0]) %}
+          Your input is kept, but not saved yet. Check these new values, then save again.
+        {% endcall %}
+        {% for label, text in form.missed_changes.items() %}
+          <p class="change">
+            <span class="caption">{{ label.removesuffix(" (optional)") }}</span>
+            <ins class="prose">{{ text|truncate(500) or "None" }}</ins>
+          </p>
+        {% endfor %}
+      </div>
+    {% endif %}
+    {{ fields }}
+  {% endcall %}
+{%- endmacro %}
+
 {% macro name_cell(picture, name, href, caption=None) -%}
   <td>
     <div class="name-cell">

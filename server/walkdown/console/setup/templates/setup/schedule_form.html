@@ -14,7 +14,7 @@
 {% endmacro %}
 
 {% macro schedule_form() %}
-  {% call forms.form(guard=True, attributes={"id": "schedule-form"}) %}
+  {% call setup.record_form(form, attributes={"id": "schedule-form"}) %}
     {{ forms.field(form.template_id) }}
     <div class="field">
       {{ forms.field(form.account_ids) }}

@@ -1,6 +1,7 @@
 {% extends "setup/layout.html" %}
 {% import "console/macros/ui.html" as ui %}
 {% import "console/macros/forms.html" as forms %}
+{% import "setup/macros.html" as setup %}
 {% set section = "settings" %}
 
 {% macro settings_group(title, description) %}
@@ -18,7 +19,7 @@
 {% block subtitle %}{{ tenant.host_name }}{% endblock %}
 
 {% block content %}
-  {% call forms.form(guard=True, class="card settings") %}
+  {% call setup.record_form(form, class="card settings") %}
     {% call settings_group("Organisation", "The name appears in the app, reports and notices.") %}
       {{ forms.field(form.name) }}
       {{ forms.field(form.time_zone, "Decides when a scheduled day starts, and the times in reports.") }}
