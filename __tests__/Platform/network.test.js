@@ -29,12 +29,15 @@ test.each([null, false])(
   },
 );
 
-test('an unknown state is connected', async () => {
-  expect(await getStateFor({ type: 'unknown', isConnected: null })).toEqual({
-    isConnected: true,
-    connectionType: 'other',
-  });
-});
+test.each([null, false])(
+  'an unknown type with isConnected=%s is connected',
+  async isConnected => {
+    expect(await getStateFor({ type: 'unknown', isConnected })).toEqual({
+      isConnected: true,
+      connectionType: 'other',
+    });
+  },
+);
 
 test('a subscriber is told when the connection ends', () => {
   const listener = jest.fn();

@@ -5,9 +5,10 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const NAMED_CONNECTION_TYPES = ['wifi', 'cellular'];
 
-const convertState = ({ isConnected, type }) => {
-  // `isConnected` is null while unknown. A sync is then worth attempting.
-  if (isConnected === false) {
+const convertState = ({ type }) => {
+  // NetInfo's `isConnected` is also false for the type 'unknown', which it reports at launch and
+  // for a transport that it cannot name. A sync is then worth attempting.
+  if (type === 'none') {
     return { isConnected: false, connectionType: 'none' };
   }
   const connectionType = NAMED_CONNECTION_TYPES.includes(type) ? type : 'other';
