@@ -1,5 +1,5 @@
 <resources>
-    <style name="LaunchTheme" parent="AppTheme">
+    <style name="AppTheme" parent="BaseAppTheme">
         <item name="android:windowSplashScreenBackground">@color/header</item>
     </style>
 </resources>

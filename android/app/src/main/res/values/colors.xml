@@ -1,5 +1,4 @@
 <resources>
     <color name="header">#0B55A8</color>
     <color name="primary">#0B55A8</color>
-    <color name="background">#F1F3F8</color>
 </resources>
