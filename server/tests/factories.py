@@ -153,7 +153,9 @@ def create_inspection(
     payload = build_inspection_payload(
         template or create_template(), account or get_default_account(), values, **overrides
     )
-    return store_inspection(inspector or get_default_user(), InspectionUploadSchema().load(payload))
+    upload = InspectionUploadSchema().load(payload)
+    store_inspection(inspector or get_default_user(), upload)
+    return get_record(models.Inspection, upload["id"])
 
 
 def create_interested_party(**overrides):

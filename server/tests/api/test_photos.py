@@ -107,6 +107,15 @@ def test_png_is_stored_as_jpeg(api_client):
     assert get_image_size(upload_and_download(api_client, build_png(30, 20))) == (30, 20)
 
 
+def test_transparent_pixels_become_white(api_client):
+    buffer = BytesIO()
+    Image.new("RGBA", (8, 8), (0, 0, 0, 0)).save(buffer, "PNG")
+
+    content = upload_and_download(api_client, buffer.getvalue())
+
+    assert Image.open(BytesIO(content)).getpixel((0, 0)) == (255, 255, 255)
+
+
 def test_files_are_named_by_tenant_and_photo_id(app, api_client, tenant):
     form = build_photo_form(uuid4(), file=(BytesIO(build_jpeg()), "../фото.jpg"))
 

@@ -15,5 +15,5 @@ blueprint.before_request(require_access_token)
 @blueprint.response(200, InspectionUploadResultSchema)
 def upload_inspection(upload: dict[str, Any]) -> dict[str, Any]:
     """Store and score a completed inspection."""
-    inspection = store_inspection(get_current_login().user, upload)
-    return {"server_id": inspection.id, "score_percent": inspection.score_percent}
+    score_percent = store_inspection(get_current_login().user, upload)
+    return {"server_id": upload["id"], "score_percent": score_percent}

@@ -1,4 +1,7 @@
+from typing import Any
+
 from flask import Response
+from marshmallow import ValidationError
 
 from walkdown.api.blueprint import (
     ApiBlueprint,
@@ -30,15 +33,23 @@ blueprint.before_request(require_access_token)
 @blueprint.response(200, WorkOrderMutationResultSchema)
 def upload_work_order() -> Response:
     """Create, edit, start or close a work order."""
-    login = get_current_login()
     body = read_json_body()
     key = KEY_SCHEMA.load(body)
-    # A replay skips validation, because a 422 tells the phone that nothing was applied.
-    if revision := find_mutation_revision(key["id"], key["mutation_id"]):
-        has_conflict = revision.has_conflict
-    else:
-        has_conflict = apply_mutation(login.user, login.installation_id, MUTATION_SCHEMA.load(body))
+    has_conflict = _apply_or_replay_mutation(key, body)
     work_order = get_work_order_item(key["id"])
     return create_json_response(
         {"serverId": key["id"], "hasConflict": has_conflict, "workOrder": work_order}
     )
+
+
+def _apply_or_replay_mutation(key: dict[str, Any], body: dict[str, Any]) -> bool:
+    """Return whether the mutation in `body` had a conflict."""
+    try:
+        mutation = MUTATION_SCHEMA.load(body)
+    except ValidationError:
+        # A replay is never refused, because a 422 tells the phone that nothing was applied.
+        if revision := find_mutation_revision(key["id"], key["mutation_id"]):
+            return revision.has_conflict
+        raise
+    login = get_current_login()
+    return apply_mutation(login.user, login.installation_id, mutation)

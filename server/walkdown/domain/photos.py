@@ -65,9 +65,20 @@ def _load_image(file: IO[bytes]) -> Image.Image:
         # Damaged EXIF raises many unrelated exception types, and the pixels are still usable.
         with suppress(Exception):
             ImageOps.exif_transpose(source, in_place=True)
-        image = source.convert("RGB")
+        image = _convert_to_rgb(source)
     image.info.clear()
     return image
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.has_transparency_data:
+        # Transparent pixels are usually black, which would hide dark lines and text.
+        background = Image.new("RGB", image.size, "white")
+        foreground = image.convert("RGBA")
+        background.paste(foreground, mask=foreground)
+        return background
+    # `convert` copies an image that already has the mode.
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:

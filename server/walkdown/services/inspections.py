@@ -29,12 +29,12 @@ from walkdown.services.notices.creation import create_inspection_notices
 from walkdown.services.records import find_locked_record, get_referenced_record
 
 
-def store_inspection(user: User, upload: Mapping[str, Any]) -> Inspection:
-    """Store a loaded `InspectionUploadSchema` once, scored against its template version."""
+def store_inspection(user: User, upload: Mapping[str, Any]) -> float | None:
+    """Store a loaded `InspectionUploadSchema` once, and return its `score_percent`."""
     if stored_inspection := find_locked_record(Inspection, upload["id"]):
-        return stored_inspection
+        return stored_inspection.score_percent
 
-    account = get_referenced_record(Account, upload["account_id"], "accountId")
+    get_referenced_record(Account, upload["account_id"], "accountId")
     sections = _get_sections(upload["template_id"], upload["template_version"])
     result = evaluate_inspection(sections, upload["answers"])
 
@@ -44,7 +44,7 @@ def store_inspection(user: User, upload: Mapping[str, Any]) -> Inspection:
         id=upload["id"],
         template_id=upload["template_id"],
         template_version=upload["template_version"],
-        account=account,
+        account_id=upload["account_id"],
         inspector_id=user.id,
         occurrence_id=_complete_occurrence(upload, completed_at),
         started_at=resolve_phone_time(upload["started_at"], completed_at),
@@ -60,7 +60,7 @@ def store_inspection(user: User, upload: Mapping[str, Any]) -> Inspection:
     photo_ids = [photo_id for answer in result.answers for photo_id in answer["photo_ids"]]
     create_inspection_notices(inspection, photo_ids)
     commit_changes()
-    return inspection
+    return result.score_percent
 
 
 def _get_sections(template_id: UUID, version: int) -> list[Section]:

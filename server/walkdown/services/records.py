@@ -3,7 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from walkdown.errors import NotFoundError, ValidationFailedError
@@ -12,6 +12,8 @@ from walkdown.models import TenantModel
 from walkdown.models.tenant_scope import get_current_tenant_id
 
 RecordT = TypeVar("RecordT", bound=TenantModel)
+
+_LOCK_STATEMENT = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("key"), 0)))
 
 
 def find_record(model: type[RecordT], record_id: UUID) -> RecordT | None:
@@ -36,8 +38,7 @@ def get_referenced_record(model: type[RecordT], record_id: UUID, field_name: str
 
 def lock_record_id(record_id: UUID) -> None:
     """Lock `record_id` until the transaction ends. The record need not exist yet."""
-    lock_key = func.hashtextextended(f"{get_current_tenant_id()}/{record_id}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    db.session.execute(_LOCK_STATEMENT, {"key": f"{get_current_tenant_id()}/{record_id}"})
 
 
 def find_locked_record(model: type[RecordT], record_id: UUID) -> RecordT | None:
@@ -51,5 +52,5 @@ def insert_if_absent(model: type[TenantModel], **values: object) -> bool:
 
     A concurrent insert of the same id waits here until the first transaction ends.
     """
-    statement = insert(model).values(values).on_conflict_do_nothing().returning(model.id)
-    return db.session.scalar(statement) is not None
+    statement = insert(model).on_conflict_do_nothing().returning(model.id)
+    return db.session.scalar(statement, values) is not None

@@ -7,7 +7,7 @@ from sqlalchemy import or_, select
 
 from walkdown.domain.enums import NoticeEvent, NoticeStatus
 from walkdown.extensions import db
-from walkdown.models import CompletionNotice, Inspection, InterestedParty, Photo, User, WorkOrder
+from walkdown.models import CompletionNotice, Inspection, InterestedParty, User, WorkOrder
 from walkdown.models.base import get_current_time
 from walkdown.models.tenant_scope import get_current_tenant_id
 from walkdown.services.records import get_record
@@ -48,12 +48,12 @@ def create_work_order_notices(work_order: WorkOrder, photo_ids: Sequence[UUID]) 
     )
 
 
-def release_notices_waiting_for_photo(photo: Photo) -> None:
-    """Queue the pending notices that list `photo`. The caller commits."""
+def release_notices_waiting_for_photo(photo_id: UUID) -> None:
+    """Queue the pending notices that list `photo_id`. The caller commits."""
     notice_ids = db.session.scalars(
         select(CompletionNotice.id).where(
             CompletionNotice.status == NoticeStatus.PENDING,
-            CompletionNotice.photo_ids.contains([photo.id]),
+            CompletionNotice.photo_ids.contains([photo_id]),
         )
     )
     for notice_id in notice_ids:

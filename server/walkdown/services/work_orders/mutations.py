@@ -46,7 +46,6 @@ def apply_mutation(user: User, installation_id: UUID, mutation: Mapping[str, Any
         commit_changes()
         return False
 
-    # A duplicate request may have committed while this one waited for the lock.
     if revision := find_mutation_revision(work_order.id, mutation["mutation_id"]):
         return revision.has_conflict
 

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from walkdown.domain.phone_time import resolve_phone_time
 from walkdown.domain.work_orders import (
@@ -41,6 +41,14 @@ REFERENCED_MODELS: dict[str, type[TenantModel]] = {
     "assignee_group_id": Group,
     "source_template_id": Template,
 }
+
+_MARK_CHANGED_STATEMENT = (
+    update(WorkOrder)
+    .where(WorkOrder.id == bindparam("work_order_id"))
+    .values(updated_at=bindparam("current_time"))
+    .returning(WorkOrder.id)
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -81,13 +89,8 @@ def update_work_order(work_order: WorkOrder, change: WorkOrderChange) -> None:
 
 def mark_work_order_changed(work_order_id: UUID) -> bool:
     """Make phones download the work order again. Return False if it has not arrived yet."""
-    statement = (
-        update(WorkOrder)
-        .where(WorkOrder.id == work_order_id)
-        .values(updated_at=get_current_time())
-        .returning(WorkOrder.id)
-    )
-    return db.session.scalar(statement) is not None
+    parameters = {"work_order_id": work_order_id, "current_time": get_current_time()}
+    return db.session.scalar(_MARK_CHANGED_STATEMENT, parameters) is not None
 
 
 def _validate_references(values: Mapping[str, Any]) -> None:
