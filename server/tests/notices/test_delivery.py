@@ -1,5 +1,6 @@
 import socket
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import patch
 
 import pytest
 
@@ -12,6 +13,7 @@ from tests.notices.steps import (
 )
 from walkdown import mail
 from walkdown.domain.enums import NoticeStatus
+from walkdown.extensions import db
 from walkdown.models.base import get_current_time
 from walkdown.services.notices.creation import resend_notice
 from walkdown.services.notices.delivery import (
@@ -160,6 +162,27 @@ def test_resend_uses_the_corrected_address(smtp_sink, email_party):
     resend_notice(get_notice(email_party))
 
     assert list_recipients(smtp_sink) == ["pat.lee@example.com"]
+
+
+def test_repeat_after_a_worker_crash_has_the_same_message_id(undelivered_notice, smtp_sink):
+    smtp_sink.start()
+    retry_time = undelivered_notice.next_attempt_at
+    with patch.object(db.session, "commit", side_effect=SystemExit), pytest.raises(SystemExit):
+        run_periodic_delivery(at=retry_time)
+
+    run_periodic_delivery(at=retry_time)
+
+    first_message, repeated_message = smtp_sink.messages
+    assert repeated_message["Message-ID"] == first_message["Message-ID"]
+
+
+def test_resend_has_a_new_message_id(smtp_sink, email_party):
+    create_inspection()
+
+    resend_notice(get_notice(email_party))
+
+    first_message, resent_message = smtp_sink.messages
+    assert resent_message["Message-ID"] != first_message["Message-ID"]
 
 
 def test_test_message_reaches_either_channel(smtp_sink, email_party, sms_party):

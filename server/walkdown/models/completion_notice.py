@@ -63,6 +63,7 @@ class CompletionNotice(TenantModel):
 
     status: Mapped[NoticeStatus] = mapped_column(default=NoticeStatus.PENDING)
     attempt_count: Mapped[int] = mapped_column(default=0)
+    resend_count: Mapped[int] = mapped_column(default=0, server_default="0")
     last_error: Mapped[str | None]
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -65,6 +65,7 @@ def resend_notice(notice: CompletionNotice) -> None:
     notice.channel = notice.interested_party.channel
     notice.address = notice.interested_party.address
     notice.status = NoticeStatus.PENDING
+    notice.resend_count += 1
     notice.attempt_count = 0
     notice.last_error = None
     notice.sent_at = None

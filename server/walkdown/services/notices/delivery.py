@@ -105,8 +105,13 @@ def _build_notice_message(notice: CompletionNotice) -> SiteMessage:
     tenant = get_current_tenant()
     if notice.channel == NoticeChannel.SMS:
         _require_sms_gateway(tenant)
-        return build_notice_sms(tenant, notice)
-    return build_notice_email(tenant, notice)
+        message = build_notice_sms(tenant, notice)
+    else:
+        message = build_notice_email(tenant, notice)
+    # Every attempt has the same Message-ID, so that a mail system can discard a repeat. A resend
+    # has a new one, so that it is not discarded.
+    message.msgId = f"<{notice.id}.{notice.resend_count}@{tenant.host_name}>"
+    return message
 
 
 def _require_sms_gateway(tenant: Tenant) -> None:
