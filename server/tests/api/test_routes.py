@@ -16,6 +16,7 @@ PUBLIC_ENDPOINTS = {
     "redirect_to_console",
     "console.static",
     "console.auth.sign_in",
+    "console.auth.get_session",
     "console.show_not_found",
 }
 
