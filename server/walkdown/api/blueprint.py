@@ -33,6 +33,12 @@ def describe_request_body(schema: type[Schema], content_type: str) -> dict[str, 
     return {"required": True, "content": {content_type: {"schema": schema}}}
 
 
+def forbid_caching(response: Response) -> Response:
+    """Keep `response` out of iOS's HTTP disk cache, which would outlive sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+    return response
+
+
 class ArgumentParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> dict[str, Any]:
         return read_json_body()
@@ -46,3 +52,7 @@ class ArgumentParser(FlaskParser):
 
 class ApiBlueprint(Blueprint):  # type: ignore[misc]
     ARGUMENTS_PARSER = ArgumentParser()
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.after_request(forbid_caching)
