@@ -9,7 +9,7 @@ from contextlib import contextmanager
 from uuid import UUID, uuid4
 
 from flask import g
-from sqlalchemy import BigInteger, ForeignKey, Uuid, cast, event, null, select
+from sqlalchemy import BigInteger, ForeignKey, Uuid, bindparam, cast, event, null, select
 from sqlalchemy.orm import Mapped, ORMExecuteState, Session, mapped_column, with_loader_criteria
 
 from walkdown.models.base import Base
@@ -62,22 +62,26 @@ class SyncedModel(TenantModel):
     change_number: Mapped[int | None] = mapped_column(BigInteger, onupdate=null())
 
 
+# SQLAlchemy calls `callable_` each time that it executes a statement with this parameter.
+_TENANT_ID_PARAMETER = bindparam(
+    "current_tenant_id", callable_=lambda: g.get("tenant_id") or NO_TENANT_ID, type_=Uuid
+)
+# The subquery makes PostgreSQL plan for a tenant of average size. Given a literal id that its
+# statistics lack, it expects one row and can choose a quadratic plan.
+_TENANT_ID_SUBQUERY = select(cast(_TENANT_ID_PARAMETER, Uuid)).scalar_subquery()
+_TENANT_FILTER = with_loader_criteria(
+    TenantModel,
+    lambda model: model.tenant_id == _TENANT_ID_SUBQUERY,
+    include_aliases=True,
+    propagate_to_loaders=False,
+)
+
+
 @event.listens_for(Session, "do_orm_execute")
 def restrict_to_current_tenant(state: ORMExecuteState) -> None:
     """Add the tenant filter, unless the statement has `execution_options(all_tenants=True)`."""
     # These loads select by the full key of a row that has already passed the filter.
     if state.is_column_load or state.is_relationship_load:
         return
-    if state.execution_options.get("all_tenants"):
-        return
-    tenant_id = g.get("tenant_id") or NO_TENANT_ID
-    state.statement = state.statement.options(
-        with_loader_criteria(
-            TenantModel,
-            # The subquery makes PostgreSQL plan for a tenant of average size. Given a literal id
-            # that its statistics lack, it expects one row and can choose a quadratic plan.
-            lambda model: model.tenant_id == select(cast(tenant_id, Uuid)).scalar_subquery(),
-            include_aliases=True,
-            propagate_to_loaders=False,
-        )
-    )
+    if not state.execution_options.get("all_tenants"):
+        state.statement = state.statement.options(_TENANT_FILTER)
