@@ -1,7 +1,9 @@
 import { MIGRATIONS } from './migrations';
 
 // `synchronous = FULL` makes a commit survive power loss, which "Saved" on screen relies on.
+// Work orders are about 1 kB each, and fill 8 kB pages with fewer writes than the default 4 kB.
 export const CONNECTION_PRAGMAS = `
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;

@@ -12,8 +12,11 @@ export const CONDITION_BY_FILTER = {
   all: 'TRUE',
 };
 
+const MATCHING_ACCOUNT_IDS =
+  'SELECT id FROM accounts WHERE instr(searchName, ?)';
+// EXISTS runs once. When no account matches, it saves a lookup for every order.
 const MATCHES_SEARCH_TERM = `instr(searchText, ?)
-  OR accountId IN (SELECT id FROM accounts WHERE instr(searchName, ?))`;
+  OR (EXISTS (${MATCHING_ACCOUNT_IDS}) AND accountId IN (${MATCHING_ACCOUNT_IDS}))`;
 
 const SUMMARY_COLUMNS = `
   workOrders.id, number, title, priority, status, dueDate, completedAt,
