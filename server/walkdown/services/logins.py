@@ -13,6 +13,7 @@ from walkdown.extensions import db
 from walkdown.models import Login, Tenant, User
 from walkdown.models.base import get_current_time
 from walkdown.models.tenant_scope import set_current_tenant_id
+from walkdown.native_threads import run_in_native_thread
 from walkdown.services.sign_in_limits import limit_failed_sign_ins
 from walkdown.services.tenants import get_tenant_by_host_name, require_subscription
 
@@ -30,7 +31,8 @@ _ACTIVE_LOGIN_QUERY = (
 
 
 def hash_password(password: str) -> str:
-    return generate_password_hash(password, method=current_app.config["PASSWORD_HASH_METHOD"])
+    method = current_app.config["PASSWORD_HASH_METHOD"]
+    return run_in_native_thread(generate_password_hash, password, method)
 
 
 def set_password(user: User, password: str) -> None:
@@ -57,7 +59,8 @@ def authenticate_user(tenant: Tenant, username: str, password: str) -> User:
             # Hashing makes an unknown user take as long as a wrong password.
             hash_password(password)
             raise InvalidCredentialsError
-        if not check_password_hash(user.password_hash, password) or not user.active:
+        is_password_valid = run_in_native_thread(check_password_hash, user.password_hash, password)
+        if not is_password_valid or not user.active:
             raise InvalidCredentialsError
     return user
 
