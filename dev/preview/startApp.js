@@ -7,6 +7,7 @@ import {
   loadDeviceSettings,
   saveDeviceSettings,
 } from './deviceSettings';
+import { setFontScale } from './fontScale';
 
 // The native projects link these fonts. A browser has to download them.
 const FONTS = {
@@ -34,10 +35,11 @@ export const startApp = async () => {
   ]);
   applyDeviceSettings(platform, loadDeviceSettings());
 
-  // The frame's controls and the end-to-end tests use these two.
+  // The frame's controls and the end-to-end tests use these.
   window.previewPlatform = platform;
   window.updateDeviceSettings = changes =>
     applyDeviceSettings(platform, saveDeviceSettings(changes));
+  window.setFontScale = setFontScale;
 
   // An end-to-end test can define this to alter a fake before the first render.
   window.configurePreviewPlatform?.(platform);
