@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { getButton } from '../steps/shell';
 import { expect } from '../support/fixtures';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
@@ -13,6 +14,19 @@ export const signInToConsole = async (page, site, username = 'supervisor') => {
 
 export const openConsolePage = (page, site, path) =>
   page.goto(`${site.url}/console${path}`);
+
+export const clickAndLoad = async (page, locator) => {
+  await Promise.all([page.waitForEvent('load'), locator.click()]);
+};
+
+export const submitForm = (page, buttonName) =>
+  clickAndLoad(page, getButton(page, buttonName));
+
+export const getField = (page, label) =>
+  page.getByLabel(label, { exact: true });
+
+export const followLink = (page, name) =>
+  clickAndLoad(page, page.getByRole('link', { name, exact: true }).first());
 
 export const chooseAccount = async (page, accountName, label = 'Account') => {
   await page

@@ -1,7 +1,12 @@
 import { SAMPLE_PHOTO_PATH } from '../../dev/fakes/fakePhotoPicker';
 import { createDemoSite, createTestSite } from '../../dev/testing/testSite';
 import { getButton } from '../steps/shell';
-import { openConsolePage, signInToConsole } from './consolePage';
+import {
+  followLink,
+  openConsolePage,
+  signInToConsole,
+  submitForm,
+} from './consolePage';
 import { uploadInspection } from './uploadInspection';
 
 // Each function here opens review pages in turn and awaits `onPage(name)` at each one.
@@ -12,10 +17,6 @@ const buildLongText = length =>
     .slice(0, length);
 
 const buildLongWord = length => 'W'.repeat(length);
-
-const clickAndLoad = async (page, locator) => {
-  await Promise.all([page.waitForEvent('load'), locator.click()]);
-};
 
 const visitPaths = async (page, site, onPage, pathsByName) => {
   for (const [name, path] of Object.entries(pathsByName)) {
@@ -32,7 +33,7 @@ const visitSignedOutPages = async (page, onPage) => {
   await visitPaths(page, site, onPage, { 'sign-in': '/' });
   await page.getByLabel('User name').fill('supervisor');
   await page.getByLabel('Password').fill('wrong');
-  await clickAndLoad(page, getButton(page, 'Sign in'));
+  await submitForm(page, 'Sign in');
   await onPage('sign-in-refused');
   await site.endSubscription();
   await visitPaths(page, site, onPage, { 'error-subscription-ended': '/' });
@@ -49,7 +50,7 @@ const visitEmptyPages = async (page, onPage) => {
     'error-not-found': '/missing',
     password: '/password',
   });
-  await clickAndLoad(page, getButton(page, 'Change password'));
+  await submitForm(page, 'Change password');
   await onPage('password-invalid');
 };
 
@@ -106,15 +107,12 @@ const visitWorkOrderForms = async (page, onPage) => {
     priority: 'urgent',
     assigneeGroupId: site.groups[0].id,
   });
-  await clickAndLoad(page, getButton(page, 'Save changes'));
+  await submitForm(page, 'Save changes');
   await onPage('work-order-edit-stale');
-  await clickAndLoad(page, getButton(page, 'Save changes'));
+  await submitForm(page, 'Save changes');
 
-  await clickAndLoad(
-    page,
-    page.getByRole('link', { name: 'Close work order' }),
-  );
-  await clickAndLoad(page, getButton(page, 'Close work order'));
+  await followLink(page, 'Close work order');
+  await submitForm(page, 'Close work order');
   await onPage('work-order-close-invalid');
   await page
     .getByLabel('Resolution')
@@ -122,7 +120,7 @@ const visitWorkOrderForms = async (page, onPage) => {
   await page
     .getByLabel('Photos of the finished work')
     .setInputFiles(SAMPLE_PHOTO_PATH);
-  await clickAndLoad(page, getButton(page, 'Close work order'));
+  await submitForm(page, 'Close work order');
   await onPage('work-order-closed');
 
   await page.reload();
@@ -135,11 +133,21 @@ const visitWorkOrderForms = async (page, onPage) => {
   await visitPaths(page, site, onPage, {
     'work-order-new': '/work-orders/new',
   });
-  await clickAndLoad(page, getButton(page, 'Create work order'));
+  await submitForm(page, 'Create work order');
   await onPage('work-order-new-invalid');
   await page.getByPlaceholder('Search by name or code').click();
   await page.getByRole('option', { name: 'Cedar Park' }).waitFor();
   await onPage('account-chooser');
+
+  await page.keyboard.press('Escape');
+  await site.revokeLogins();
+  await getButton(page, 'Create work order').click();
+  await page.getByRole('dialog').waitFor();
+  await onPage('session-ended');
+  await page.context().setOffline(true);
+  await getButton(page, 'Try again').click();
+  await page.getByRole('dialog', { name: 'No answer' }).waitFor();
+  await onPage('no-connection');
 };
 
 const visitLongestTextPages = async (page, onPage) => {

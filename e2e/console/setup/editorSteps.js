@@ -1,5 +1,6 @@
 import { getButton } from '../../steps/shell';
-import { followLink, getField, signInAsAdmin } from './setupSteps';
+import { followLink, getField } from '../consolePage';
+import { signInAsAdmin } from './setupSteps';
 
 const buildSection = (title, texts) => ({
   title,

@@ -8,6 +8,7 @@ import {
 import { addPhoto, getThumbnails } from '../../steps/photos';
 import { signIn } from '../../steps/shell';
 import { expect, test } from '../../support/fixtures';
+import { followLink, getField } from '../consolePage';
 import {
   chooseAnswerType,
   publishTemplate,
@@ -17,8 +18,6 @@ import {
   addParty,
   addPerson,
   EMPTY_SITE,
-  followLink,
-  getField,
   importAccounts,
   signInAsAdmin,
 } from './setupSteps';

@@ -1,13 +1,8 @@
 import { getButton } from '../../steps/shell';
 import { expect, test } from '../../support/fixtures';
-import { chooseAccount } from '../consolePage';
+import { chooseAccount, getField, submitForm } from '../consolePage';
 import { FIRE_CHECK } from './editorSteps';
-import {
-  getField,
-  signInAsAdmin,
-  startSchedule,
-  submitForm,
-} from './setupSteps';
+import { signInAsAdmin, startSchedule } from './setupSteps';
 
 test.beforeEach(async ({ page }) => {
   await signInAsAdmin(page, { templates: [FIRE_CHECK] });

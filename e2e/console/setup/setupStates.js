@@ -1,11 +1,16 @@
 import { getButton } from '../../steps/shell';
-import { openConsolePage } from '../consolePage';
+import {
+  clickAndLoad,
+  getField,
+  openConsolePage,
+  submitForm,
+} from '../consolePage';
 import {
   chooseAnswerType,
   renameTemplate,
   waitUntilDraftSaved,
 } from './editorSteps';
-import { getField, submitForm, uploadCsv } from './setupSteps';
+import { uploadCsv } from './setupSteps';
 
 const ACCOUNT_LINES = [
   'Buildings, spring term',
@@ -26,20 +31,13 @@ const QUESTION_LINES = [
   'Kitchen,Refrigerator temperature,Reading,Yes,,1,5,°C',
 ];
 
-const openFirstRow = async page => {
-  await page.locator('.row-link').first().click();
-  await page.waitForLoadState();
-};
+const openFirstRow = page =>
+  clickAndLoad(page, page.locator('.row-link').first());
 
 const checkRadio = (page, name) => page.getByRole('radio', { name }).check();
 
-const matchColumns = async (page, lines, fileName) => {
-  await uploadCsv(page, lines, fileName);
-  await getButton(page, 'Check rows').waitFor();
-};
-
 const previewImport = async (page, lines, fileName) => {
-  await matchColumns(page, lines, fileName);
+  await uploadCsv(page, lines, fileName);
   await submitForm(page, 'Check rows');
 };
 
@@ -67,6 +65,18 @@ export const EMPTY_SITE_STATES = {
     async page => {
       await checkRadio(page, 'SMS');
       await submitForm(page, 'Save party');
+    },
+  ],
+  'settings-stale': [
+    '/settings',
+    async page => {
+      const otherPage = await page.context().newPage();
+      await otherPage.goto(page.url());
+      await getField(otherPage, 'Organisation name').fill('Hill District');
+      await otherPage.getByLabel('Support address').fill('help@example.org');
+      await submitForm(otherPage, 'Save settings');
+      await otherPage.close();
+      await submitForm(page, 'Save settings');
     },
   ],
   'settings-errors': [
@@ -120,14 +130,11 @@ export const IMPORT_STATES = {
   'import-file': ['/templates/import'],
   'import-file-error': [
     '/accounts/import',
-    async page => {
-      await uploadCsv(page, ['Name'], 'list.pdf');
-      await page.getByText('Choose a CSV or XLSX file').waitFor();
-    },
+    page => uploadCsv(page, ['Name'], 'list.pdf'),
   ],
   'import-columns': [
     '/accounts/import',
-    page => matchColumns(page, ACCOUNT_LINES),
+    page => uploadCsv(page, ACCOUNT_LINES),
   ],
   'import-columns-error': [
     '/accounts/import',

@@ -1,6 +1,11 @@
 import { createTestSite } from '../../../dev/testing/testSite';
-import { getButton } from '../../steps/shell';
-import { chooseAccount, signInToConsole } from '../consolePage';
+import {
+  chooseAccount,
+  followLink,
+  getField,
+  signInToConsole,
+  submitForm,
+} from '../consolePage';
 
 const ADMIN = { username: 'admin', name: 'Site Admin', role: 'admin' };
 
@@ -19,25 +24,15 @@ export const signInAsAdmin = async (page, siteOptions) => {
   return site;
 };
 
-export const getField = (page, label) =>
-  page.getByLabel(label, { exact: true });
-
-export const followLink = async (page, name) => {
-  await page.getByRole('link', { name, exact: true }).first().click();
-  await page.waitForLoadState();
-};
-
-export const submitForm = async (page, buttonName) => {
-  await getButton(page, buttonName).click();
-  await page.waitForLoadState();
-};
-
 export const uploadCsv = (page, lines, name = 'list.csv') =>
-  getField(page, 'Spreadsheet').setInputFiles({
-    name,
-    mimeType: 'text/csv',
-    buffer: Buffer.from(lines.join('\r\n')),
-  });
+  Promise.all([
+    page.waitForEvent('load'),
+    getField(page, 'Spreadsheet').setInputFiles({
+      name,
+      mimeType: 'text/csv',
+      buffer: Buffer.from(lines.join('\r\n')),
+    }),
+  ]);
 
 export const importAccounts = async (page, lines) => {
   await followLink(page, 'Accounts');

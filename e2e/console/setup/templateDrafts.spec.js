@@ -1,13 +1,12 @@
 import { getButton } from '../../steps/shell';
 import { expect, test } from '../../support/fixtures';
-import { signInToConsole } from '../consolePage';
+import { followLink, getField, signInToConsole } from '../consolePage';
 import {
   editFireCheck,
   openTemplate,
   renameTemplate,
   waitUntilDraftSaved,
 } from './editorSteps';
-import { followLink, getField } from './setupSteps';
 
 const expectName = (page, name) =>
   expect(getField(page, 'Template name')).toHaveValue(name);

@@ -1,5 +1,6 @@
 import { getButton } from '../../steps/shell';
 import { expect, test } from '../../support/fixtures';
+import { getField } from '../consolePage';
 import {
   chooseAnswerType,
   editFireCheck,
@@ -7,7 +8,6 @@ import {
   openQuestion,
   publishTemplate,
 } from './editorSteps';
-import { getField } from './setupSteps';
 
 const listQuestions = template =>
   template.sections.flatMap(section => section.questions);

@@ -93,6 +93,22 @@ def test_session_is_not_valid_on_another_site(supervisor_client):
     assert response.location.startswith("/console/sign-in")
 
 
+def test_session_endpoint_reports_an_ended_session(supervisor_client):
+    supervisor_client.delete_cookie("session")
+
+    assert supervisor_client.get("/console/session").json["isSignedIn"] is False
+
+
+def test_session_endpoint_gives_a_token_for_a_later_sign_in(supervisor_client):
+    supervisor_client.delete_cookie("session")
+    submit_sign_in(supervisor_client, "supervisor")
+    csrf_token = supervisor_client.get("/console/session").json["csrfToken"]
+
+    supervisor_client.post("/console/sign-out", data={"csrf_token": csrf_token})
+
+    assert not is_signed_in(supervisor_client)
+
+
 def test_session_expires_after_a_week(supervisor_client):
     with time_machine.travel(datetime.now(UTC) + timedelta(days=8)):
         assert not is_signed_in(supervisor_client)

@@ -17,7 +17,7 @@ from walkdown.services.logins import resume_login
 from walkdown.services.tenants import get_tenant_by_host_name, require_subscription
 
 CONSOLE_ROLES = (Role.SUPERVISOR, Role.ADMIN)
-PUBLIC_ENDPOINTS = ("console.auth.sign_in", "console.show_not_found")
+PUBLIC_ENDPOINTS = ("console.auth.get_session", "console.auth.sign_in", "console.show_not_found")
 MAX_UPLOAD_BYTES = 64 * 1024 * 1024
 
 csrf = CSRFProtect()

@@ -5,6 +5,7 @@ import re
 from flask import Blueprint, flash, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
 from flask_login import current_user, login_user
+from flask_wtf.csrf import generate_csrf
 from werkzeug.exceptions import TooManyRequests
 from wtforms import PasswordField
 from wtforms.validators import EqualTo, InputRequired
@@ -65,6 +66,12 @@ def sign_in() -> ResponseReturnValue:
                 return redirect(_get_next_url())
             form.form_errors.append(NO_ACCESS_MESSAGE)
     return render_form("console/auth/sign_in.html", form)
+
+
+@blueprint.get("/session")
+def get_session() -> ResponseReturnValue:
+    """A page asks before each POST, because its session may have ended or been replaced."""
+    return {"isSignedIn": current_user.is_authenticated, "csrfToken": generate_csrf()}
 
 
 @blueprint.post("/sign-out")

@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 
 from flask import Blueprint, flash, render_template, request, url_for
 from flask.typing import ResponseReturnValue
-from flask_wtf.csrf import generate_csrf
 from marshmallow import ValidationError
 from werkzeug.exceptions import RequestEntityTooLarge
 
@@ -31,11 +30,6 @@ def edit_template(template_id: UUID | None = None) -> ResponseReturnValue:
         else EditableTemplate(uuid4())
     )
     return render_template("setup/template_editor.html", editor_data=_build_editor_data(editable))
-
-
-@blueprint.get("/csrf-token")
-def get_csrf_token() -> ResponseReturnValue:
-    return {"csrfToken": generate_csrf()}
 
 
 @blueprint.post("/<uuid:template_id>/draft")
@@ -116,7 +110,6 @@ def _build_editor_data(editable: EditableTemplate) -> dict[str, Any]:
         ],
         "urls": {
             "list": url_for(LIST_ENDPOINT),
-            "csrfToken": url_for(".get_csrf_token"),
             "copy": url_for(".save_copy"),
             "edit": url_for(".edit_template", template_id=editable.id),
             "save": url_for(".save_draft", template_id=editable.id),

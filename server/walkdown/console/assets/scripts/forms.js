@@ -1,4 +1,8 @@
-const isSubmitting = form => form.getAttribute('aria-busy') === 'true';
+import {
+  initFormSubmission,
+  isSubmitting,
+  resetSubmittedForms,
+} from './formSubmission';
 
 // A browser submits a partly typed date as empty, so the server cannot report it.
 const preventIncompleteInput = event => {
@@ -9,24 +13,6 @@ const preventIncompleteInput = event => {
     event.preventDefault();
     input.reportValidity();
   }
-};
-
-const preventRepeatedSubmit = event => {
-  const form = event.target;
-  if (event.defaultPrevented || form.method !== 'post') {
-    return;
-  }
-  if (isSubmitting(form)) {
-    event.preventDefault();
-  }
-  form.setAttribute('aria-busy', 'true');
-};
-
-// The back/forward cache restores a page with the attributes that it had on submit.
-const resetSubmittedForms = () => {
-  document
-    .querySelectorAll('form[aria-busy]')
-    .forEach(form => form.removeAttribute('aria-busy'));
 };
 
 const guardUnsavedInput = form => {
@@ -53,8 +39,7 @@ const focusFirstInvalidField = () => {
 
 export const initForms = () => {
   document.addEventListener('submit', preventIncompleteInput);
-  document.addEventListener('submit', preventRepeatedSubmit);
-  window.addEventListener('pageshow', resetSubmittedForms);
+  initFormSubmission();
   document.querySelectorAll('form[data-guard]').forEach(guardUnsavedInput);
   focusFirstInvalidField();
 };

@@ -10,8 +10,9 @@
     {{ ui.script("console.js") }}
     {% block head %}{% endblock %}
   </head>
-  <body>
+  <body data-session-url="{{ url_for('console.auth.get_session') }}">
     {% block body %}{% endblock %}
+    {% include "console/retry_dialogs.html" %}
     <div class="toasts">
       {% for category, message in get_flashed_messages(with_categories=True) %}
         <div class="toast" role="{{ 'alert' if category == 'error' else 'status' }}">

@@ -36,7 +36,7 @@
         </div>
       </div>
       {{ link("password", "Change password", "key", "console.auth.change_password") }}
-      {% call forms.form(url_for("console.auth.sign_out"), class="") %}
+      {% call forms.form(url_for("console.auth.sign_out"), class="", attributes={"data-public": ""}) %}
         <button class="sidebar-link" type="submit">{{ ui.icon("log-out") }}Sign out</button>
       {% endcall %}
     </div>

@@ -1,6 +1,10 @@
+import {
+  createRequestTimeout,
+  fetchSession,
+} from '../../../assets/scripts/session';
+
 const SAVE_DELAY_MS = 700;
 const RETRY_DELAY_MS = 5000;
-const REQUEST_TIMEOUT_MS = 20000;
 
 /**
  * Saves the draft as the admin types. Requests run one at a time, because each names the revision
@@ -111,17 +115,11 @@ export class DraftSession {
   /** Resolves to the body of a success or of validation errors. Otherwise sets `failure`. */
   async postContent(url) {
     try {
-      const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-      // A token from page load would not survive signing in again in another tab.
-      const tokenResponse = await fetch(this.urls.csrfToken, {
-        signal,
-        redirect: 'manual',
-      });
-      if (tokenResponse.type === 'opaqueredirect') {
+      const { isSignedIn, csrfToken } = await fetchSession();
+      if (!isSignedIn) {
         this.failure = { kind: 'signedOut' };
         return null;
       }
-      const { csrfToken } = await tokenResponse.json();
       const response = await fetch(url, {
         method: 'POST',
         headers: {
@@ -132,7 +130,7 @@ export class DraftSession {
           revisionId: this.revisionId,
           content: this.getContent(),
         }),
-        signal,
+        signal: createRequestTimeout(),
       });
       const body = await response.json();
       const isAnswered = response.ok || response.status === 422;

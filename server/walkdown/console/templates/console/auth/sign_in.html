@@ -13,7 +13,7 @@
     {% for message in form.form_errors %}
       {% call ui.banner("error") %}{{ message }}{% endcall %}
     {% endfor %}
-    {% call forms.form() %}
+    {% call forms.form(attributes={"data-public": ""}) %}
       {{ forms.field(form.username, autocomplete="username", autocapitalize="none", spellcheck="false", autofocus=not form.username.data) }}
       {{ forms.field(form.password, autocomplete="current-password", autofocus=form.form_errors|length > 0) }}
       {{ ui.button("Sign in") }}

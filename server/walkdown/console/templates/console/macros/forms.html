@@ -1,5 +1,6 @@
 {% import "console/macros/ui.html" as ui %}
 
+{# `guard` asks before unsaved input is left. A form with `data-public` is submitted without a session too. #}
 {% macro form(action=None, multipart=False, guard=False, class="stack", attributes={}) -%}
   <form class="{{ class }}" method="post" novalidate{{ dict(attributes, action=action)|xmlattr }}
     {%- if multipart %} enctype="multipart/form-data"{% endif %}{% if guard %} data-guard{% endif %}>
