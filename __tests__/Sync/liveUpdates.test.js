@@ -74,6 +74,8 @@ describe('after the site refuses the socket for an expired token', () => {
         forward({ authorization: `Bearer ${tokens.accessToken}` }),
     });
     await phone.restart();
+    // Unlike `restart`, this resolves only after the scheduler has decided whether to connect.
+    await phone.sync.syncNow();
   };
 
   beforeEach(async () => {
