@@ -1,8 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const esbuild = require('esbuild');
+const { ROOT_DIRECTORY } = require('./paths');
 
-const ROOT_DIRECTORY = path.join(__dirname, '..');
 const CONSOLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'server/walkdown/console');
 const OUTPUT_DIRECTORY = path.join(CONSOLE_DIRECTORY, 'dist');
 const ICON_DIRECTORY = path.join(

@@ -4,6 +4,7 @@ import {
   getSetting,
   setSetting,
 } from '../../src/Repositories/settingsRepository';
+import { closeAfterTest } from '../support/closeAfterTest';
 import { openTestStorage } from '../support/storageFixtures';
 
 let database;
@@ -37,10 +38,11 @@ test('a write that overlaps a failing transaction is not rolled back with it', a
 test('opening the database again keeps its data', async () => {
   await setSetting(database, 'appearance', 'dark');
 
-  const reopenedDatabase = await openDatabase(platform.database);
+  const reopenedDatabase = closeAfterTest(
+    await openDatabase(platform.database),
+  );
 
   expect(await getSetting(reopenedDatabase, 'appearance')).toBe('dark');
-  await reopenedDatabase.close();
 });
 
 test('a schema from a newer app version is refused', async () => {

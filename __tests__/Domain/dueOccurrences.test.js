@@ -22,7 +22,7 @@ test.each([
   ]);
 });
 
-test('30 missed days of a daily schedule become one row for today', () => {
+test('30 missed days of a daily schedule become one occurrence, due today', () => {
   const occurrences = Array.from({ length: 31 }, (_, index) =>
     buildOccurrence(index + 1),
   );
@@ -53,13 +53,13 @@ test('a completed occurrence supersedes the missed ones before it', () => {
   ]);
 });
 
-test('a series with nothing open has no row', () => {
+test('a series with nothing open has no due occurrence', () => {
   expect(
     findDueOccurrences([buildOccurrence(20, { isCompleted: true })], TODAY),
   ).toEqual([]);
 });
 
-test('each account has its own row, earliest first', () => {
+test('each account has its own occurrence, earliest first', () => {
   const occurrences = [
     buildOccurrence(1, { accountId: 'north' }),
     buildOccurrence(10, { accountId: 'south' }),

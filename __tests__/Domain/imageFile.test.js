@@ -16,7 +16,7 @@ test.each([
   ['a JPEG that ends in its header', SAMPLE_PHOTO_BYTES.subarray(0, 23)],
   ['a JPEG that ends in its image data', SAMPLE_PHOTO_BYTES.subarray(0, -100)],
   [
-    'a cut JPEG whose thumbnail is whole',
+    'a partial JPEG whose thumbnail is complete',
     insertHeaderBytes(EXIF_SEGMENT_WITH_THUMBNAIL).subarray(0, -100),
   ],
 ])('%s is truncated', (_name, bytes) => {
@@ -24,7 +24,7 @@ test.each([
 });
 
 test.each([
-  ['a whole JPEG', SAMPLE_PHOTO_BYTES],
+  ['a complete JPEG', SAMPLE_PHOTO_BYTES],
   ['a JPEG with a thumbnail', insertHeaderBytes(EXIF_SEGMENT_WITH_THUMBNAIL)],
   ['a JPEG with fill bytes', insertHeaderBytes([0xff, 0xff])],
   [

@@ -9,9 +9,12 @@ test.each([
   ['answer', 5, 0],
   ['workOrder', 9, 1],
   ['workOrder', 14, 0],
-])('%s with %i photos has room for %i', (ownerType, photoCount, expected) => {
-  expect(getRemainingPhotoCount(ownerType, photoCount)).toBe(expected);
-});
+])(
+  '%s with %i photos accepts %i more',
+  (ownerType, photoCount, expectedCount) => {
+    expect(getRemainingPhotoCount(ownerType, photoCount)).toBe(expectedCount);
+  },
+);
 
 test('storage is low below 200 MB', () => {
   expect(isStorageLow(199_999_999)).toBe(true);
@@ -27,7 +30,7 @@ test.each([
   ['unavailable', null, 'unavailable'],
 ])(
   'permission %s after refusal %s gives access %s',
-  (permissionStatus, lastRefusal, expected) => {
-    expect(getCameraAccess(permissionStatus, lastRefusal)).toBe(expected);
+  (permissionStatus, lastRefusal, expectedAccess) => {
+    expect(getCameraAccess(permissionStatus, lastRefusal)).toBe(expectedAccess);
   },
 );

@@ -51,7 +51,7 @@ test('an empty file is refused', async () => {
   });
 });
 
-test('a completed inspection takes no more photos', async () => {
+test('a completed inspection refuses a new photo', async () => {
   await completeInspection(storage.database, inspectionId);
 
   await expect(addPhotoTo('answer')).rejects.toMatchObject({
@@ -59,7 +59,7 @@ test('a completed inspection takes no more photos', async () => {
   });
 });
 
-test('a completed inspection keeps its photos', async () => {
+test('a photo of a completed inspection cannot be removed', async () => {
   const { id } = await addPhotoTo('answer');
   await completeInspection(storage.database, inspectionId);
 

@@ -36,13 +36,13 @@ test('orders sort by priority, then by due date with undated ones last', async (
     { title: 'Low', priority: 'low', dueDate: '2027-01-01' },
     { title: 'High, undated', priority: 'high' },
     { title: 'High, later', priority: 'high', dueDate: '2027-02-01' },
-    { title: 'High, sooner', priority: 'high', dueDate: '2027-01-15' },
+    { title: 'High, earlier', priority: 'high', dueDate: '2027-01-15' },
     { title: 'Urgent', priority: 'urgent' },
   ]);
 
   expect(await listTitles()).toEqual([
     'Urgent',
-    'High, sooner',
+    'High, earlier',
     'High, later',
     'High, undated',
     'Low',

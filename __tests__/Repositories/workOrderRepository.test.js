@@ -112,7 +112,7 @@ test('a later edit does not change a frozen mutation', async () => {
   expect(await freezeMutation(database, id)).toEqual(mutation);
 });
 
-test('a later edit wins over a refused mutation that is merged back', async () => {
+test('a later edit overrides a refused mutation that is merged back', async () => {
   await editOrder({ title: 'First title', priority: 'high' });
   const mutation = await freezeMutation(database, id);
   await editOrder({ title: 'Second title' });

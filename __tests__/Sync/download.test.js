@@ -49,7 +49,7 @@ test('the first download creates the index of the work order list', async () => 
   expect(indexes.map(index => index.name)).toContain('workOrdersForList');
 });
 
-test('a later download brings only what changed', async () => {
+test('a later download returns only the changed rows', async () => {
   await site.createWorkOrder({});
 
   expect(await phone.sync.syncNow()).toMatchObject({ downloadedCount: 1 });

@@ -3,7 +3,7 @@ import { createTestSite } from '../../dev/testing/testSite';
 import { renderApp } from '../support/renderApp';
 import { submitSignIn } from '../support/shellSteps';
 
-test('Wrong host', async () => {
+test('Wrong host: Sign in stays open and says "Site not found"', async () => {
   const site = await createTestSite();
   renderApp();
 

@@ -7,7 +7,7 @@ import {
 import { renderApp } from '../support/renderApp';
 import { pressButton, signIn } from '../support/shellSteps';
 
-test('First sync', async () => {
+test("First sync: the template picker lists the site's templates", async () => {
   const content = buildTemplateContent([EXIT_QUESTION]);
   const site = await createTestSite({
     templates: [

@@ -16,7 +16,7 @@ const countMailByParty = async site => {
   );
 };
 
-test('Upload and notice', async () => {
+test('Upload and notice: both records show as synced, and each party is notified once of each', async () => {
   const { site, platform } = await showTwoPendingRecords();
 
   await setConnected(platform, true);
@@ -32,7 +32,6 @@ test('Upload and notice', async () => {
   expect(await screen.findByText('Closed')).toBeOnTheScreen();
   expect(screen.queryByText('Not synced')).toBeNull();
 
-  // Each of the two parties has one notice for each of the two records.
   await waitFor(async () =>
     expect(await countMailByParty(site)).toEqual([2, 2]),
   );

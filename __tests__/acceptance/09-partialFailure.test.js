@@ -15,7 +15,7 @@ beforeAll(async () => {
 
 afterAll(() => fakeServer.stop());
 
-test('Partial failure', async () => {
+test('Partial failure: only the rejected record stays pending, with its error and Retry', async () => {
   await fakeServer.setSwitches({ rejectWorkOrder: true });
   const platform = renderApp();
   await signIn(fakeServer.login);

@@ -6,7 +6,7 @@ import {
   typeConfirmation,
 } from '../support/shellSteps';
 
-test('Sign-out guard', async () => {
+test('Sign-out guard: with 2 unsynced records, sign-out names them and needs confirmation', async () => {
   await showTwoPendingRecords();
 
   await openSignOutSheet();

@@ -2,7 +2,7 @@ import { createFakePlatform } from '../fakes/createFakePlatform';
 import { startFaultProxy } from '../testing/faultProxy';
 import { openHeadlessPhone } from '../testing/headlessPhone';
 import { createTestSite } from '../testing/testSite';
-import { installTermination } from './faults';
+import { installTermination } from './installTermination';
 import { createSaveLog } from './saveLog';
 
 export const USERNAMES = ['ana', 'ben', 'cho'];
@@ -87,5 +87,3 @@ export const createEnvironment = async () => {
     },
   };
 };
-
-export const selectByIndex = (items, index) => items[index % items.length];

@@ -4,8 +4,8 @@ import * as inspections from '../../src/Repositories/inspectionRepository';
 import { listPhotos } from '../../src/Repositories/photoRepository';
 import { getProfile } from '../../src/Repositories/settingsRepository';
 import { addSamplePhoto } from '../testing/headlessPhone';
+import { selectByIndex } from './selectByIndex';
 import { saveNewWorkOrder } from './workOrderActions';
-import { selectByIndex } from './environment';
 
 /** Returns what the user has entered in the phone's one draft, starting a draft if needed. */
 const openDraft = async ({ site }, phone) => {

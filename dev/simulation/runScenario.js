@@ -3,14 +3,14 @@ import assert from 'node:assert/strict';
 import { countPendingRecords } from '../../src/Repositories/pendingRecordRepository';
 import { getProfile } from '../../src/Repositories/settingsRepository';
 import { deletionActions } from './deletionActions';
+import { createEnvironment } from './environment';
 import { CLOCKS, NETWORK_FAULTS } from './faults';
 import { inspectionActions } from './inspectionActions';
 import { checkInvariants } from './invariants';
 import { siteActions } from './siteActions';
 import { readConflictNotices, workOrderActions } from './workOrderActions';
-import { createEnvironment } from './environment';
 
-const MAX_SETTLE_ATTEMPTS = 2;
+const MAX_UPLOAD_ATTEMPTS = 2;
 
 const ACTIONS = {
   ...workOrderActions,
@@ -124,9 +124,9 @@ const syncWithoutFaults = async phone => {
 };
 
 /** Each phone uploads, with at most one retry. Then all of them download the others' changes. */
-const settleEnvironment = async environment => {
+const syncAllPhones = async environment => {
   for (const phone of environment.phones) {
-    for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    for (let attempt = 0; attempt < MAX_UPLOAD_ATTEMPTS; attempt += 1) {
       if ((await countPendingRecords(phone.database)) > 0) {
         await syncWithoutFaults(phone);
       }
@@ -137,14 +137,14 @@ const settleEnvironment = async environment => {
   await Promise.all(environment.phones.map(readConflictNotices));
 };
 
-/** Runs `steps` on a new site and checks the invariants. Returns counts of what happened. */
+/** Runs `steps` on a new site and checks the invariants. Returns the run's event counts. */
 export const runScenario = async steps => {
   const environment = await createEnvironment();
   try {
     for (const step of steps) {
       await runStep(environment, step);
     }
-    await settleEnvironment(environment);
+    await syncAllPhones(environment);
     const siteState = await environment.site.getState();
     await checkInvariants(environment, siteState);
     return {

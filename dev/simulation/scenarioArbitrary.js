@@ -1,30 +1,32 @@
 import fc from 'fast-check';
-import { CLOCKS, NETWORK_FAULTS } from './faults';
 import { USERNAMES } from './environment';
+import { CLOCKS, NETWORK_FAULTS } from './faults';
 import { EDITABLE_FIELDS } from './workOrderValues';
 
 const MAX_STEP_COUNT = 60;
 
 /** Shrinks towards the first key. */
-const chooseWeighted = weightByValue =>
+const buildWeightedArbitrary = weightByValue =>
   fc.constantFrom(
     ...Object.entries(weightByValue).flatMap(([value, weight]) =>
       Array(weight).fill(value),
     ),
   );
 
-const chooseSometimes = (arbitrary, oneIn) =>
+/** Generates null `nullWeight` times as often as a value of `arbitrary`, and shrinks towards null. */
+const buildNullableArbitrary = (arbitrary, nullWeight) =>
   fc.oneof(
     { withCrossShrink: true },
-    { arbitrary: fc.constant(null), weight: oneIn - 1 },
+    { arbitrary: fc.constant(null), weight: nullWeight },
     { arbitrary, weight: 1 },
   );
 
-const buildRecord = model => fc.record(model, { noNullPrototype: true });
+const buildRecordArbitrary = model =>
+  fc.record(model, { noNullPrototype: true });
 
 /** `targetIndex` selects a record among those that exist when the action runs. */
-const actionArbitrary = buildRecord({
-  name: chooseWeighted({
+const actionArbitrary = buildRecordArbitrary({
+  name: buildWeightedArbitrary({
     editWorkOrder: 14,
     openWorkOrderForm: 4,
     createWorkOrder: 3,
@@ -55,9 +57,9 @@ const actionArbitrary = buildRecord({
   field: fc.constantFrom('description', 'description', ...EDITABLE_FIELDS),
 });
 
-const faultArbitrary = buildRecord({
+const faultArbitrary = buildRecordArbitrary({
   name: fc.constantFrom('dropResponse', ...Object.keys(NETWORK_FAULTS)),
-  path: chooseWeighted({
+  path: buildWeightedArbitrary({
     '/workorders': 5,
     '/photos': 2,
     '/comments': 1,
@@ -75,18 +77,18 @@ const phoneConditions = {
   clock: fc.constantFrom('correct', 'correct', ...Object.keys(CLOCKS)),
 };
 
-const actionStepArbitrary = buildRecord({
+const actionStepArbitrary = buildRecordArbitrary({
   ...phoneConditions,
   action: actionArbitrary,
-  terminateAfterWriteCount: chooseSometimes(fc.nat(5), 12),
+  terminateAfterWriteCount: buildNullableArbitrary(fc.nat(5), 11),
 });
 
 /** `concurrentAction` runs while the first faulty request is in flight. */
-const syncStepArbitrary = buildRecord({
+const syncStepArbitrary = buildRecordArbitrary({
   ...phoneConditions,
   faults: fc.array(faultArbitrary, { maxLength: 3 }),
-  concurrentAction: chooseSometimes(actionArbitrary, 2),
-  terminateAfterWriteCount: chooseSometimes(fc.nat(30), 5),
+  concurrentAction: buildNullableArbitrary(actionArbitrary, 1),
+  terminateAfterWriteCount: buildNullableArbitrary(fc.nat(30), 4),
 });
 
 export const scenarioArbitrary = fc.noBias(

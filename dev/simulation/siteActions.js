@@ -1,5 +1,6 @@
+import { SITE_USERNAME, TEMPLATE_CONTENT } from './environment';
+import { selectByIndex } from './selectByIndex';
 import { buildChanges } from './workOrderValues';
-import { selectByIndex, SITE_USERNAME, TEMPLATE_CONTENT } from './environment';
 
 const selectWorkOrder = async ({ site, saveLog }, targetIndex) => {
   const { workOrders } = await site.getState();
@@ -12,7 +13,7 @@ const selectWorkOrder = async ({ site, saveLog }, targetIndex) => {
 const recordSave = ({ saveLog }, entry) =>
   saveLog.add({ ...entry, username: SITE_USERNAME });
 
-/** What happens on the site's side. These actions ignore the step's phone. */
+/** The actions of the console and the server. They ignore the step's phone. */
 export const siteActions = {
   createOnSite: async environment => {
     const { id } = await environment.site.createWorkOrder(

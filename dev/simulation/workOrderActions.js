@@ -8,8 +8,8 @@ import { getWorkOrder } from '../../src/Repositories/workOrderListRepository';
 import * as workOrders from '../../src/Repositories/workOrderRepository';
 import { createId } from '../../src/Utils/createId';
 import { addSamplePhoto } from '../testing/headlessPhone';
+import { selectByIndex } from './selectByIndex';
 import { buildChanges, readField } from './workOrderValues';
-import { selectByIndex } from './environment';
 
 // Ids are random, so the save log's order is what makes `targetIndex` replayable.
 const selectWorkOrder = async ({ saveLog }, phone, targetIndex) => {

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { PRIORITIES } from '../../src/Domain/workOrderRules';
-import { selectByIndex } from './environment';
+import { selectByIndex } from './selectByIndex';
 
 const listAssignees = ({ users, groups }) => [
   { name: null, assigneeResourceId: null, assigneeGroupId: null },

@@ -5,8 +5,10 @@
 export const exposeNativeProps = page =>
   page.evaluate(() => {
     window.getNativeProp = (element, name) => {
-      const key = Object.keys(element).find(k => k.startsWith('__reactFiber'));
-      let fiber = element[key]?.return;
+      const fiberKey = Object.keys(element).find(key =>
+        key.startsWith('__reactFiber'),
+      );
+      let fiber = element[fiberKey]?.return;
       while (fiber && typeof fiber.type !== 'string') {
         if (fiber.memoizedProps?.[name] !== undefined) {
           return fiber.memoizedProps[name];

@@ -14,7 +14,7 @@ export const canRemovePhoto = photo => photo.uploadState !== 'uploaded';
 
 /**
  * Both platforms report 'denied' before the first request, and Android keeps reporting it after a
- * refusal, so `lastRefusal` (the result of the last refused request, or null) tells these apart.
+ * refusal, so `lastRefusal` (the result of the last refused request, or null) distinguishes the two.
  *
  * @returns {'granted' | 'undetermined' | 'denied' | 'blocked' | 'unavailable'}
  */

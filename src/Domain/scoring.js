@@ -1,6 +1,6 @@
 import { hasValue } from './answerRules';
 
-// Binary floating point turns 23 / 80 into 28.7499…%, which rounds the wrong way. Weights
+// Binary floating point turns 23 / 80 into 28.7499…%, which rounds down. Weights
 // therefore become integers, in billionths, and the arithmetic is exact.
 const WEIGHT_SCALE = 1e9;
 

@@ -54,7 +54,7 @@ export const buildCreationChanges = workOrder => ({
   ...(isUnfinished(workOrder.status) ? {} : buildCloseChanges(workOrder)),
 });
 
-/** Status only moves forward, so an unsent start is void once the site has closed the order. */
+/** Status only moves forward, so an unsent start is obsolete once the site has closed the order. */
 export const omitObsoleteStart = (workOrder, changes) => {
   const { status, ...otherChanges } = changes;
   const isObsolete = status === 'inProgress' && !isUnfinished(workOrder.status);
@@ -66,7 +66,7 @@ export const applyChanges = (workOrder, changes) => ({
   ...omitObsoleteStart(workOrder, changes),
 });
 
-/** The part of conflicting `changes` that lost to the values in `siteOrder`. */
+/** The part of conflicting `changes` that the values in `siteOrder` replaced. */
 export const findReplacedChanges = (changes, siteOrder) => {
   const isReplaced = field =>
     field in changes && changes[field] !== siteOrder[field];
