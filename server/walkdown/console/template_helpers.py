@@ -6,6 +6,7 @@ from functools import partial
 from flask import Flask
 
 from walkdown.console.access import get_tenant
+from walkdown.console.last_list import build_return_url
 from walkdown.console.request_arguments import build_list_url
 from walkdown.console.review.period_filter import PERIOD_LABELS
 from walkdown.domain import formatting
@@ -16,7 +17,11 @@ IMPLIED_YEAR_RANGE = timedelta(days=120)
 
 
 def register_template_helpers(app: Flask) -> None:
-    app.jinja_env.globals.update(build_list_url=build_list_url, period_labels=PERIOD_LABELS)
+    app.jinja_env.globals.update(
+        build_list_url=build_list_url,
+        build_return_url=build_return_url,
+        period_labels=PERIOD_LABELS,
+    )
     app.jinja_env.filters.update(
         count_of=formatting.format_count,
         date_time=format_local_date_time,

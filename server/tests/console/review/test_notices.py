@@ -37,6 +37,12 @@ def test_tabs_count_notices_by_status(supervisor_client, failed_notice):
     assert tabs == ["All 2", "Failed 1", "Waiting 0", "Sent 1"]
 
 
+def test_tab_counts_follow_the_search(supervisor_client, failed_notice):
+    response = supervisor_client.get("/console/notices", query_string={"q": failed_notice.address})
+
+    assert list_texts(response, ".tab") == ["All 1", "Failed 1", "Waiting 0", "Sent 0"]
+
+
 def test_search_matches_the_address(supervisor_client, failed_notice):
     [row_text] = list_texts(supervisor_client.get("/console/notices?q=jo@"), "tbody tr")
 

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.console.pages import get_text, list_field_errors, read_form
+from tests.console.pages import get_text, list_field_errors, parse_page, read_form
 from tests.factories import (
     build_question,
     create_group,
@@ -92,6 +92,15 @@ def test_work_order_from_a_failed_answer_is_linked_and_keeps_the_question(superv
     [work_order] = list_records(WorkOrder)
     assert work_order.source_inspection_id == inspection.id
     assert (work_order.title, work_order.description) == ("x" * 120, "x" * 249)
+
+
+def test_cancelling_a_work_order_from_an_answer_returns_to_its_question(supervisor_client):
+    inspection = create_inspection(values=[False])
+
+    page = parse_page(supervisor_client.get(f"{NEW_PATH}?answer={inspection.answers[0].id}"))
+
+    cancel_url = page.select_one("main").find("a", string="Cancel")["href"]
+    assert cancel_url == f"/console/inspections/{inspection.id}#question-1"
 
 
 def test_edit_records_only_the_changed_field(supervisor_client, work_order):

@@ -79,6 +79,14 @@ def test_list_is_filtered_by_assignee(supervisor_client, assignee, expected_titl
     assert titles == [expected_title]
 
 
+def test_search_points_to_a_match_in_another_tab(supervisor_client):
+    create_work_order(title="Fix the gate", status=WorkOrderStatus.COMPLETED)
+
+    response = open_list(supervisor_client, q="gate")
+
+    assert "The other tabs have 1 match." in get_text(response, ".empty-state")
+
+
 def test_next_page_keeps_the_filters(supervisor_client):
     for index in range(PAGE_SIZE + 1):
         create_work_order(title=f"Gate {index}")

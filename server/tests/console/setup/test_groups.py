@@ -28,3 +28,13 @@ def test_list_counts_active_members_and_accounts(admin_client):
     cells = list_texts(admin_client.get("/console/groups"), "td")
 
     assert cells == ["Plumbing", "1 person", "2 accounts", "Active"]
+
+
+def test_group_page_lists_its_active_members(admin_client):
+    group = create_group()
+    create_resource("Sam Okafor", group=group)
+    create_resource("Kim Park", group=group, active=False)
+
+    response = admin_client.get(f"/console/groups/{group.id}")
+
+    assert list_texts(response, "[aria-label=Members] a") == ["Sam Okafor"]

@@ -2,11 +2,9 @@ from flask import Blueprint, render_template
 
 from walkdown.console.access import get_tenant
 from walkdown.console.request_arguments import get_record_argument
-from walkdown.console.review.period_filter import choose_recent_days, get_period_choice
+from walkdown.console.review.period_filter import get_period_choice_or_default
 from walkdown.models import Account
 from walkdown.services.review.dashboard import load_dashboard
-
-DEFAULT_DAY_COUNT = 90
 
 blueprint = Blueprint("dashboard", __name__)
 
@@ -24,7 +22,7 @@ def show_panels() -> str:
 
 def _render_dashboard(template_name: str) -> str:
     account = get_record_argument(Account, "account")
-    period_choice = get_period_choice() or choose_recent_days(DEFAULT_DAY_COUNT)
+    period_choice = get_period_choice_or_default()
     dashboard = load_dashboard(
         period_choice.period, account.id if account else None, get_tenant().today
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 from flask import Blueprint, Response, render_template, request, send_file
 
 from walkdown.console.access import get_tenant
+from walkdown.console.last_list import remember_list_url
 from walkdown.console.request_arguments import get_page_number, get_record_argument, get_search_text
 from walkdown.console.review.csv_response import build_csv_response
 from walkdown.console.review.period_filter import get_period_choice
@@ -23,6 +24,7 @@ blueprint = Blueprint("inspections", __name__, url_prefix="/inspections")
 
 @blueprint.get("")
 def list_inspections() -> str:
+    remember_list_url()
     inspection_filter = _get_filter()
     question_id = inspection_filter.failed_question_id
     return render_template(

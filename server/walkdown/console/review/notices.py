@@ -18,12 +18,14 @@ blueprint = Blueprint("notices", __name__, url_prefix="/notices")
 @blueprint.get("")
 def list_notices() -> str:
     status = request.args.get("status", type=NoticeStatus)
-    counts = notice_lists.count_notices_by_status()
+    search_text = get_search_text()
+    counts = notice_lists.count_notices_by_status(search_text)
     return render_template(
         "console/notices/list.html",
-        page=notice_lists.list_notices(status, get_search_text(), get_page_number()),
+        page=notice_lists.list_notices(status, search_text, get_page_number()),
         counts={**counts, "all": sum(counts.values())},
         status=status,
+        search_text=search_text,
     )
 
 

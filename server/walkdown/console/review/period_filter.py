@@ -9,6 +9,7 @@ from walkdown.console.fields.inputs import parse_day
 from walkdown.domain.periods import Period
 
 CUSTOM_KEY = "custom"
+DEFAULT_DAY_COUNT = 90
 DEFAULT_CUSTOM_DAY_COUNT = 30
 # Every key but the custom one is a number of days that ends today.
 PERIOD_LABELS = {
@@ -29,17 +30,21 @@ def get_period_choice() -> PeriodChoice | None:
     key = request.args.get("period", "")
     if key == CUSTOM_KEY:
         return PeriodChoice(key, _get_custom_period())
-    return choose_recent_days(int(key)) if key in PERIOD_LABELS else None
+    return _choose_recent_days(int(key)) if key in PERIOD_LABELS else None
 
 
-def choose_recent_days(day_count: int) -> PeriodChoice:
+def get_period_choice_or_default() -> PeriodChoice:
+    return get_period_choice() or _choose_recent_days(DEFAULT_DAY_COUNT)
+
+
+def _choose_recent_days(day_count: int) -> PeriodChoice:
     tenant = get_tenant()
     period = Period.from_last_day(tenant.today, day_count, tenant.zone_info)
     return PeriodChoice(str(day_count), period)
 
 
 def _get_custom_period() -> Period:
-    default = choose_recent_days(DEFAULT_CUSTOM_DAY_COUNT).period
+    default = _choose_recent_days(DEFAULT_CUSTOM_DAY_COUNT).period
     from_day = request.args.get("from", default.first_day, type=parse_day)
     to_day = request.args.get("to", default.last_day, type=parse_day)
     return Period(min(from_day, to_day), max(from_day, to_day), default.zone_info)

@@ -6,6 +6,7 @@ from flask import Blueprint, Response, render_template, request
 
 from walkdown.console.access import get_tenant
 from walkdown.console.fields.assignees import Assignee, build_assignee_choices, parse_assignee
+from walkdown.console.last_list import remember_list_url
 from walkdown.console.request_arguments import get_page_number, get_record_argument, get_search_text
 from walkdown.console.review.csv_response import build_csv_response
 from walkdown.console.review.period_filter import get_period_choice
@@ -19,6 +20,7 @@ blueprint = Blueprint("work_orders", __name__, url_prefix="/work-orders")
 
 @blueprint.get("")
 def list_work_orders() -> str:
+    remember_list_url()
     work_order_filter = _get_filter()
     empty_filter = WorkOrderFilter(work_order_filter.today, work_order_filter.view)
     assignee_choices = build_assignee_choices(_get_assignee() or Assignee())

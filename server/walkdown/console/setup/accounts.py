@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, flash, redirect, render_template
 from flask.typing import ResponseReturnValue
 
 from walkdown.console.fields import TextField, limit_length, render_form, require_value
+from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.fields import GroupField, catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.console.setup.record_form import RecordForm
@@ -31,6 +32,7 @@ class AccountForm(RecordForm):
 
 @blueprint.get("")
 def list_accounts() -> ResponseReturnValue:
+    remember_list_url()
     query = get_list_query()
     page = lists.list_accounts(query)
     return render_template("setup/account_list.html", query=query, page=page)
@@ -45,7 +47,7 @@ def edit_account(account_id: UUID | None = None) -> ResponseReturnValue:
         with catch_field_errors(form):
             account = save_account(form.build_values(), account)
             flash(f"Saved {account.name}.")
-            return redirect(url_for(".list_accounts"))
+            return redirect(build_return_url(".list_accounts"))
     return render_form("setup/account_form.html", form, account=account)
 
 
@@ -55,4 +57,4 @@ def change_status(account_id: UUID, active: bool) -> ResponseReturnValue:
     account = get_record(Account, account_id)
     set_account_active(account, active)
     flash(f"{'Reactivated' if active else 'Deactivated'} {account.name}.")
-    return redirect(url_for(".list_accounts"))
+    return redirect(build_return_url(".list_accounts"))

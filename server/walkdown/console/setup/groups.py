@@ -9,7 +9,12 @@ from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import Group
 from walkdown.services.records import get_record
-from walkdown.services.setup.groups import list_group_summaries, save_group, set_group_active
+from walkdown.services.setup.groups import (
+    list_active_members,
+    list_group_summaries,
+    save_group,
+    set_group_active,
+)
 
 blueprint = Blueprint("groups", __name__, url_prefix="/groups")
 
@@ -33,7 +38,8 @@ def edit_group(group_id: UUID | None = None) -> ResponseReturnValue:
             group = save_group(form.data["name"], group)
             flash(f"Saved {group.name}.")
             return redirect(url_for(".list_groups"))
-    return render_form("setup/group_form.html", form, group=group)
+    members = list_active_members(group) if group else []
+    return render_form("setup/group_form.html", form, group=group, members=members)
 
 
 @blueprint.post("/<uuid:group_id>/activate", defaults={"active": True})

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, flash, redirect, render_template
 from flask.typing import ResponseReturnValue
 
 from walkdown.console.fields import render_form
+from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.console.setup.party_form import PartyForm
 from walkdown.models import InterestedParty
@@ -17,6 +18,7 @@ blueprint = Blueprint("parties", __name__, url_prefix="/parties")
 
 @blueprint.get("")
 def list_parties() -> ResponseReturnValue:
+    remember_list_url()
     query = get_list_query()
     page = lists.list_parties(query)
     return render_template("setup/party_list.html", query=query, page=page)
@@ -30,7 +32,7 @@ def edit_party(party_id: UUID | None = None) -> ResponseReturnValue:
     if form.validate_on_submit():
         party = save_party(form.build_values(), party)
         flash(f"Saved {party.name}.")
-        return redirect(url_for(".list_parties"))
+        return redirect(build_return_url(".list_parties"))
     return render_form("setup/party_form.html", form, party=party)
 
 
@@ -43,7 +45,7 @@ def send_test(party_id: UUID) -> ResponseReturnValue:
         flash(f"The test message wasn’t sent. {error}", "error")
     else:
         flash(f"Sent a test message to {party.address}.")
-    return redirect(url_for(".list_parties"))
+    return redirect(build_return_url(".list_parties"))
 
 
 @blueprint.post("/<uuid:party_id>/activate", defaults={"active": True})
@@ -52,4 +54,4 @@ def change_status(party_id: UUID, active: bool) -> ResponseReturnValue:
     party = get_record(InterestedParty, party_id)
     set_party_active(party, active)
     flash(f"{'Reactivated' if active else 'Deactivated'} {party.name}.")
-    return redirect(url_for(".list_parties"))
+    return redirect(build_return_url(".list_parties"))

@@ -5,6 +5,7 @@ from flask.typing import ResponseReturnValue
 
 from walkdown.console.access import get_user
 from walkdown.console.fields import PASSWORD_HINT, render_form
+from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.fields import catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.console.setup.person_form import ROLE_LABELS, PersonForm
@@ -19,6 +20,7 @@ blueprint = Blueprint("people", __name__, url_prefix="/people")
 
 @blueprint.get("")
 def list_people() -> ResponseReturnValue:
+    remember_list_url()
     query = get_list_query()
     page = lists.list_people(query)
     return render_template(
@@ -36,10 +38,9 @@ def edit_person(resource_id: UUID | None = None) -> ResponseReturnValue:
         with catch_field_errors(form):
             resource = people.save_person(form.build_values(), resource)
             flash(f"Saved {resource.name}.")
-            is_still_admin = get_user().role == Role.ADMIN
-            return redirect(
-                url_for(".list_people" if is_still_admin else "console.dashboard.show_dashboard")
-            )
+            if get_user().role != Role.ADMIN:
+                return redirect(url_for("console.dashboard.show_dashboard"))
+            return redirect(build_return_url(".list_people"))
     return render_form(
         "setup/person_form.html",
         form,
@@ -59,4 +60,4 @@ def change_status(resource_id: UUID, active: bool) -> ResponseReturnValue:
         flash(error.message, "error")
     else:
         flash(f"{'Reactivated' if active else 'Deactivated'} {resource.name}.")
-    return redirect(url_for(".list_people"))
+    return redirect(build_return_url(".list_people"))

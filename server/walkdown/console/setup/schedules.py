@@ -1,12 +1,13 @@
 from datetime import date
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, request, url_for
+from flask import Blueprint, flash, redirect, render_template, request
 from flask.typing import ResponseReturnValue
 
 from walkdown.console.access import get_tenant
 from walkdown.console.account_search import serialize_accounts
 from walkdown.console.fields import render_form
+from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.fields import catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.console.setup.recurrence_text import describe_recurrence
@@ -43,6 +44,7 @@ def get_next_due_date(schedule: Schedule) -> date:
 
 @blueprint.get("")
 def list_schedules() -> ResponseReturnValue:
+    remember_list_url()
     query = get_list_query()
     page = lists.list_schedules(query)
     return render_template("setup/schedule_list.html", query=query, page=page)
@@ -57,7 +59,7 @@ def edit_schedule(schedule_id: UUID | None = None) -> ResponseReturnValue:
         with catch_field_errors(form):
             save_schedule(form.build_values(), schedule)
             flash("Saved the schedule.")
-            return redirect(url_for(".list_schedules"))
+            return redirect(build_return_url(".list_schedules"))
     return render_form(
         "setup/schedule_form.html", form, schedule=schedule, group_summaries=list_group_summaries()
     )
@@ -92,4 +94,4 @@ def list_accounts_to_add() -> ResponseReturnValue:
 def change_status(schedule_id: UUID, active: bool) -> ResponseReturnValue:
     set_schedule_active(get_record(Schedule, schedule_id), active)
     flash(f"{'Reactivated' if active else 'Deactivated'} the schedule.")
-    return redirect(url_for(".list_schedules"))
+    return redirect(build_return_url(".list_schedules"))

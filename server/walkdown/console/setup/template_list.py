@@ -4,6 +4,7 @@ from flask import Blueprint, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
 from walkdown.console.access import get_user
+from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.list_query import get_list_query
 from walkdown.models import Template
 from walkdown.services.records import get_record
@@ -16,6 +17,7 @@ blueprint = Blueprint("templates", __name__, url_prefix="/templates")
 
 @blueprint.get("")
 def list_templates() -> ResponseReturnValue:
+    remember_list_url()
     query = get_list_query()
     page = lists.list_templates(query)
     return render_template("setup/template_list.html", query=query, page=page)
@@ -34,4 +36,4 @@ def change_status(template_id: UUID, active: bool) -> ResponseReturnValue:
     template = get_record(Template, template_id)
     set_template_active(template, active)
     flash(f"{'Reactivated' if active else 'Deactivated'} {template.name}.")
-    return redirect(url_for(".list_templates"))
+    return redirect(build_return_url(".list_templates"))

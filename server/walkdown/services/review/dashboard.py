@@ -5,19 +5,23 @@ from datetime import date, datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import selectinload
 
 from walkdown.domain.periods import Period
 from walkdown.extensions import db
-from walkdown.models import Inspection, Occurrence, WorkOrder
+from walkdown.models import Inspection, WorkOrder
 from walkdown.services.review import inspection_statistics as statistics
+from walkdown.services.review.occurrence_lists import (
+    OccurrenceFilter,
+    OccurrenceOutcome,
+    count_occurrences_by_outcome,
+)
 from walkdown.services.review.work_order_lists import (
     WorkOrderFilter,
     WorkOrderView,
     count_work_orders_by_view,
 )
-from walkdown.services.setup.occurrences import WAS_DUE
 
 RECENT_ACTIVITY_LENGTH = 6
 
@@ -25,12 +29,6 @@ RECENT_ACTIVITY_LENGTH = 6
 class ClosedTotals(NamedTuple):
     closed_count: int
     median_time_to_close: timedelta | None
-
-
-class OccurrenceTotals(NamedTuple):
-    on_time_count: int
-    late_count: int
-    missed_count: int
 
 
 class Activity(NamedTuple):
@@ -45,7 +43,7 @@ class Dashboard:
     previous_inspection_totals: statistics.InspectionTotals
     work_order_counts: dict[WorkOrderView, int]
     closed_totals: ClosedTotals
-    occurrence_totals: OccurrenceTotals
+    occurrence_counts: dict[OccurrenceOutcome, int]
     score_trend: statistics.ScoreTrend
     lowest_scoring_accounts: list[statistics.AccountScore]
     most_failed_questions: list[statistics.FailedQuestion]
@@ -60,7 +58,7 @@ def load_dashboard(period: Period, account_id: UUID | None, today: date) -> Dash
         ),
         work_order_counts=count_work_orders_by_view(WorkOrderFilter(today, account_id=account_id)),
         closed_totals=calculate_closed_totals(period, account_id),
-        occurrence_totals=calculate_occurrence_totals(period, account_id, today),
+        occurrence_counts=count_occurrences_by_outcome(OccurrenceFilter(today, period, account_id)),
         score_trend=statistics.calculate_score_trend(period, account_id),
         lowest_scoring_accounts=statistics.list_lowest_scoring_accounts(period, account_id),
         most_failed_questions=statistics.list_most_failed_questions(period, account_id),
@@ -76,22 +74,6 @@ def calculate_closed_totals(period: Period, account_id: UUID | None) -> ClosedTo
     if account_id:
         statement = statement.where(WorkOrder.account_id == account_id)
     return ClosedTotals(*db.session.execute(statement).one())
-
-
-def calculate_occurrence_totals(
-    period: Period, account_id: UUID | None, today: date
-) -> OccurrenceTotals:
-    """Count the occurrences due in `period`. One that is due today is not yet missed."""
-    completed_day = cast(func.timezone(period.zone_info.key, Occurrence.completed_at), Date)
-    is_missed = WAS_DUE & Occurrence.completed_at.is_(None) & (Occurrence.due_date < today)
-    statement = select(
-        func.count(Occurrence.id).filter(completed_day <= Occurrence.due_date),
-        func.count(Occurrence.id).filter(completed_day > Occurrence.due_date),
-        func.count(Occurrence.id).filter(is_missed),
-    ).where(Occurrence.due_date.between(period.first_day, period.last_day))
-    if account_id:
-        statement = statement.where(Occurrence.account_id == account_id)
-    return OccurrenceTotals(*db.session.execute(statement).one())
 
 
 def list_recent_activity(account_id: UUID | None) -> list[Activity]:

@@ -1,6 +1,6 @@
 """The log of completion notices."""
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import contains_eager, selectinload
 
 from walkdown.domain.enums import NoticeStatus
@@ -16,7 +16,7 @@ def list_notices(
     statement = (
         select(CompletionNotice)
         .join(CompletionNotice.interested_party)
-        .where(build_search_condition(search_text, InterestedParty.name, CompletionNotice.address))
+        .where(_build_condition(search_text))
         .order_by(CompletionNotice.created_at.desc(), CompletionNotice.id)
         .options(
             contains_eager(CompletionNotice.interested_party),
@@ -30,7 +30,16 @@ def list_notices(
     return paginate_scalars(statement, page_number)
 
 
-def count_notices_by_status() -> dict[str, int]:
-    statement = select(CompletionNotice.status, func.count()).group_by(CompletionNotice.status)
+def count_notices_by_status(search_text: str) -> dict[str, int]:
+    statement = (
+        select(CompletionNotice.status, func.count())
+        .join(CompletionNotice.interested_party)
+        .where(_build_condition(search_text))
+        .group_by(CompletionNotice.status)
+    )
     counts = dict(db.session.execute(statement).all())
     return {status: counts.get(status, 0) for status in NoticeStatus}
+
+
+def _build_condition(search_text: str) -> ColumnElement[bool]:
+    return build_search_condition(search_text, InterestedParty.name, CompletionNotice.address)

@@ -31,6 +31,11 @@ def list_group_summaries() -> list[GroupSummary]:
     return [GroupSummary(*row) for row in db.session.execute(statement)]
 
 
+def list_active_members(group: Group) -> list[Resource]:
+    statement = select(Resource).where(Resource.group_id == group.id, Resource.active)
+    return list(db.session.scalars(statement.order_by(func.lower(Resource.name))))
+
+
 def save_group(name: str, group: Group | None = None) -> Group:
     lock_site_setup()
     name_owner = db.session.scalar(select(Group).where(func.lower(Group.name) == func.lower(name)))

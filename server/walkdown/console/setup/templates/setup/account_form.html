@@ -5,7 +5,7 @@
 {% set section = "accounts" %}
 
 {% block title %}{{ account.name if account else "New account" }}{% endblock %}
-{% block back %}{{ ui.back_link(url_for(".list_accounts"), "Accounts") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url(".list_accounts"), "Accounts") }}{% endblock %}
 
 {% block content %}
   <div class="columns form-columns">
@@ -17,7 +17,7 @@
           {{ forms.field(form.group_id, "The team that looks after it.") }}
         </div>
         {{ forms.field(form.address, autocomplete="off") }}
-        {{ forms.footer("Save account", url_for(".list_accounts")) }}
+        {{ forms.footer("Save account", build_return_url(".list_accounts")) }}
       {% endcall %}
     {% endcall %}
     {% if account %}

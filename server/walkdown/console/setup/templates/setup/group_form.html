@@ -9,12 +9,29 @@
 
 {% block content %}
   <div class="columns form-columns">
-    {% call ui.card() %}
-      {% call setup.record_form(form) %}
-        {{ forms.field(form.name, autocomplete="off", autofocus=not group) }}
-        {{ forms.footer("Save group", url_for(".list_groups")) }}
+    <div class="stack">
+      {% call ui.card() %}
+        {% call setup.record_form(form) %}
+          {{ forms.field(form.name, autocomplete="off", autofocus=not group) }}
+          {{ forms.footer("Save group", url_for(".list_groups")) }}
+        {% endcall %}
       {% endcall %}
-    {% endcall %}
+      {% if group %}
+        {% call ui.card("Members") %}
+          <p class="muted">{{ "Nobody yet." if not members }} To add or remove a member, choose the group on that person’s page.</p>
+          {% if members %}
+            <ul class="item-list">
+              {% for member in members %}
+                <li>
+                  {{ ui.avatar(member.name) }}
+                  <a class="row-link" href="{{ url_for('console.setup.people.edit_person', resource_id=member.id) }}">{{ member.name }}</a>
+                </li>
+              {% endfor %}
+            </ul>
+          {% endif %}
+        {% endcall %}
+      {% endif %}
+    </div>
     {% if group %}
       {{ setup.status_card(
         group.name,

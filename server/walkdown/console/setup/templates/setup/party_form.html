@@ -5,7 +5,7 @@
 {% set section = "parties" %}
 
 {% block title %}{{ party.name if party else "New interested party" }}{% endblock %}
-{% block back %}{{ ui.back_link(url_for(".list_parties"), "Interested parties") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url(".list_parties"), "Interested parties") }}{% endblock %}
 
 {% block content %}
   <div class="columns form-columns">
@@ -25,7 +25,7 @@
           {{ forms.field(form.notify_on_work_order) }}
         </fieldset>
         {{ forms.field(form.account_id, "Choose one account, or leave this empty for all of them.", data_empty_label="All accounts") }}
-        {{ forms.footer("Save party", url_for(".list_parties")) }}
+        {{ forms.footer("Save party", build_return_url(".list_parties")) }}
       {% endcall %}
     {% endcall %}
     {% if party %}

@@ -5,7 +5,7 @@
 {% set section = "people" %}
 
 {% block title %}{{ resource.name if resource else "New person" }}{% endblock %}
-{% block back %}{{ ui.back_link(url_for(".list_people"), "People") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url(".list_people"), "People") }}{% endblock %}
 
 {% block content %}
   <div class="columns form-columns">
@@ -30,7 +30,7 @@
           </div>
           {{ forms.field(form.role) }}
         </div>
-        {{ forms.footer("Save person", url_for(".list_people")) }}
+        {{ forms.footer("Save person", build_return_url(".list_people")) }}
       {% endcall %}
     {% endcall %}
     <div class="stack">

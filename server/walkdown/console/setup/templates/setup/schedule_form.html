@@ -6,7 +6,7 @@
 
 {% block title %}{{ schedule.template.name if schedule else "New schedule" }}{% endblock %}
 {% block subtitle %}{{ "Changes apply from today. Completed inspections are kept." if schedule }}{% endblock %}
-{% block back %}{{ ui.back_link(url_for(".list_schedules"), "Schedules") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url(".list_schedules"), "Schedules") }}{% endblock %}
 {% block scripts %}{{ ui.script("scheduleForm.js") if form.template_names }}{% endblock %}
 
 {% macro add_accounts_button(label, group_id=None) %}
@@ -42,7 +42,7 @@
       {{ forms.field(form.start_date, "Monthly and longer repeats keep this day.") }}
       {{ forms.field(form.assignee, "Everyone sees an unassigned inspection.") }}
     </div>
-    {{ forms.footer("Save schedule", url_for(".list_schedules")) }}
+    {{ forms.footer("Save schedule", build_return_url(".list_schedules")) }}
   {% endcall %}
 {% endmacro %}
 

@@ -3,7 +3,7 @@
 {% set section = "templates" %}
 
 {% block title %}{{ editor_data.content.name or "New template" }}{% endblock %}
-{% block back %}{{ ui.back_link(editor_data.urls.list, "Templates") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url("console.setup.templates.list_templates"), "Templates") }}{% endblock %}
 {% block scripts %}{{ ui.script("templateEditor.js") }}{% endblock %}
 {% block header %}{% endblock %}
 

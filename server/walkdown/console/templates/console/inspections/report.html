@@ -3,7 +3,7 @@
 {% import "console/macros/ui.html" as ui %}
 {% set section = "inspections" %}
 
-{% block back %}{{ ui.back_link(url_for(".list_inspections"), "Inspections") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url(".list_inspections"), "Inspections") }}{% endblock %}
 {% block title %}{{ inspection.version.name }}{% endblock %}
 {% block subtitle %}{{ inspection.account.name }}{% if inspection.account.address %} · {{ inspection.account.address|truncate(80) }}{% endif %}{% endblock %}
 
@@ -70,7 +70,7 @@
               <li>
                 <div class="grow">
                   <a class="row-link" href="{{ records.work_order_url(work_order.id) }}">{{ work_order.title }}</a>
-                  <p class="caption">{{ work_order.display_number }} · {{ records.assignee_name(work_order) }}</p>
+                  <p class="caption">{{ work_order.display_number }} · {{ records.assignee_name(work_order.assignee_resource, work_order.assignee_group) }}</p>
                 </div>
                 {{ records.status_tag(work_order.status) }}
               </li>

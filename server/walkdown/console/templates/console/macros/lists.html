@@ -74,6 +74,13 @@
   {% endcall %}
 {%- endmacro %}
 
+{# `argument_name` is that of `count_tabs`, whose "all" tab has `match_count` rows. #}
+{% macro no_match_in_tab(argument_name, match_count) -%}
+  {% call ui.empty_state("search", "Nothing matches in this tab", "The other tabs have " ~ match_count|count_of("match", "matches") ~ ".") %}
+    {{ ui.button("Show all matches", "tonal", href=build_list_url(**{argument_name: "all"})) }}
+  {% endcall %}
+{%- endmacro %}
+
 {# Tabs that set one query string argument and keep the others. #}
 {% macro count_tabs(argument_name, current_value, counts_by_value, labels_by_value) -%}
   <nav class="tabs" aria-label="Status">

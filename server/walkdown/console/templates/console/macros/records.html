@@ -48,11 +48,11 @@
   {% endif %}
 {%- endmacro %}
 
-{% macro assignee_name(work_order) -%}
-  {% if work_order.assignee_resource %}
-    {{ work_order.assignee_resource.name }}
-  {% elif work_order.assignee_group %}
-    {{ work_order.assignee_group.name }} (group)
+{% macro assignee_name(resource, group) -%}
+  {% if resource %}
+    {{ resource.name }}
+  {% elif group %}
+    {{ group.name }} (group)
   {% else %}
     <span class="muted">Unassigned</span>
   {% endif %}

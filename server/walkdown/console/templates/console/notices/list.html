@@ -9,11 +9,11 @@
 {% block subtitle %}Emails and text messages to interested parties{% endblock %}
 
 {% block content %}
-  {% if counts["all"] %}
+  {% if counts["all"] or search_text %}
     {{ lists.count_tabs("status", status or "all", counts, {"all": "All", "failed": "Failed", "pending": "Waiting", "sent": "Sent"}) }}
     {% call lists.filter_bar() %}
       <input type="hidden" name="status" value="{{ status or 'all' }}">
-      {{ lists.search_field(request.args.q, "Search name or address") }}
+      {{ lists.search_field(search_text, "Search name or address") }}
     {% endcall %}
   {% endif %}
 
@@ -55,14 +55,16 @@
             </td>
             <td class="actions">
               {% if notice.status != "pending" or notice.last_error %}
-                {{ forms.post_button(url_for(".resend_notice", notice_id=notice.id, status=status, q=request.args.get("q"), page=page.number), "Resend", "tonal" if notice.status == "failed" else "ghost", "refresh", small=True) }}
+                {{ forms.post_button(url_for(".resend_notice", notice_id=notice.id, status=status, q=search_text or None, page=page.number), "Resend", "tonal" if notice.status == "failed" else "ghost", "refresh", small=True) }}
               {% endif %}
             </td>
           </tr>
         {% endfor %}
       {% endcall %}
       {{ lists.pagination(page) }}
-    {% elif counts["all"] and request.args.q %}
+    {% elif counts["all"] and search_text %}
+      {{ lists.no_match_in_tab("status", counts["all"]) }}
+    {% elif search_text %}
       {{ lists.no_match(url_for(".list_notices")) }}
     {% elif counts["all"] %}
       {{ ui.empty_state("checkmark-done", {"failed": "No notice has failed", "pending": "No notice is waiting", "sent": "No notice has been sent"}[status], "Choose All to see every notice.") }}

@@ -20,7 +20,7 @@
       {% if work_order.account.address %}<dd class="caption">{{ work_order.account.address }}</dd>{% endif %}
     </div>
     <div><dt>Due date</dt><dd>{{ records.due_date(work_order, tenant.today) }}</dd></div>
-    <div><dt>Assigned to</dt><dd>{{ records.assignee_name(work_order) }}</dd></div>
+    <div><dt>Assigned to</dt><dd>{{ records.assignee_name(work_order.assignee_resource, work_order.assignee_group) }}</dd></div>
     <div><dt>Created by</dt><dd>{{ work_order.created_by.display_name }}</dd></div>
     <div><dt>Created</dt><dd>{{ work_order.created_at|date_time }}</dd></div>
     {% if work_order.source_inspection %}

@@ -3,9 +3,15 @@
 {% import "console/macros/records.html" as records %}
 {% import "console/macros/ui.html" as ui %}
 {% set section = "work_orders" %}
-{% set back_url = records.work_order_url(work_order.id) if work_order else url_for("console.work_orders.list_work_orders") %}
+{% if work_order %}
+  {% set back_url, back_label = records.work_order_url(work_order.id), work_order.display_number %}
+{% elif answer %}
+  {% set back_url, back_label = records.inspection_url(answer.inspection_id) ~ "#question-" ~ (answer.position + 1), "Inspection" %}
+{% else %}
+  {% set back_url, back_label = build_return_url("console.work_orders.list_work_orders"), "Work orders" %}
+{% endif %}
 
-{% block back %}{{ ui.back_link(back_url, work_order.display_number if work_order else "Work orders") }}{% endblock %}
+{% block back %}{{ ui.back_link(back_url, back_label) }}{% endblock %}
 {% block title %}{{ "Edit work order" if work_order else "New work order" }}{% endblock %}
 {% block subtitle %}Phones receive it at their next sync{% endblock %}
 

@@ -36,12 +36,14 @@
             </td>
             <td>{{ records.priority_tag(work_order.priority) }}</td>
             <td>{{ records.status_tag(work_order.status) }}</td>
-            <td>{{ records.assignee_name(work_order) }}</td>
+            <td>{{ records.assignee_name(work_order.assignee_resource, work_order.assignee_group) }}</td>
             <td>{{ work_order.completed_at|day if view == "closed" else records.due_date(work_order, tenant.today) }}</td>
           </tr>
         {% endfor %}
       {% endcall %}
       {{ lists.pagination(page) }}
+    {% elif counts["all"] and is_filtered %}
+      {{ lists.no_match_in_tab("view", counts["all"]) }}
     {% elif counts["all"] %}
       {% set empty_titles = {"unfinished": "Nothing is unfinished", "overdue": "Nothing is overdue", "in_progress": "Nothing is in progress", "closed": "Nothing is closed yet"} %}
       {% call ui.empty_state("checkmark-done", empty_titles[view], "The other tabs hold " ~ counts["all"]|count_of("work order") ~ ".") %}

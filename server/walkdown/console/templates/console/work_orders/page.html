@@ -5,7 +5,7 @@
 {% set section = "work_orders" %}
 {% set is_closed = work_order.status == "completed" %}
 
-{% block back %}{{ ui.back_link(url_for("console.work_orders.list_work_orders"), "Work orders") }}{% endblock %}
+{% block back %}{{ ui.back_link(build_return_url("console.work_orders.list_work_orders"), "Work orders") }}{% endblock %}
 {% block title %}{{ work_order.title }}{% endblock %}
 {% block subtitle %}{{ work_order.display_number }} · {{ work_order.account.name }}{% endblock %}
 
