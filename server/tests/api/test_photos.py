@@ -25,7 +25,7 @@ UNREADABLE_FILES = {
 }
 
 
-def upload_and_download(client, content, query=""):
+def round_trip_photo(client, content, query=""):
     remote_url = upload_photo(client, build_photo_form(uuid4(), content))["remoteUrl"]
     return client.get(remote_url + query).data
 
@@ -40,10 +40,14 @@ def build_exif(tag, value):
     return exif
 
 
-def build_png(width, height):
+def encode_image(image, format_name):
     buffer = BytesIO()
-    Image.new("1", (width, height)).save(buffer, "PNG")
+    image.save(buffer, format_name)
     return buffer.getvalue()
+
+
+def get_first_pixel(content):
+    return Image.open(BytesIO(content)).getpixel((0, 0))
 
 
 def list_stored_paths(app):
@@ -64,7 +68,7 @@ def test_second_phone_downloads_an_attached_photo(api_client, second_api_client,
 def test_orientation_is_applied(api_client):
     rotated_jpeg = build_jpeg(80, 60, exif=build_exif(ExifTags.Base.Orientation, 6))
 
-    assert get_image_size(upload_and_download(api_client, rotated_jpeg)) == (60, 80)
+    assert get_image_size(round_trip_photo(api_client, rotated_jpeg)) == (60, 80)
 
 
 def test_photo_with_a_damaged_exif_tag_is_accepted(api_client):
@@ -75,7 +79,7 @@ def test_photo_with_a_damaged_exif_tag_is_accepted(api_client):
         ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
     )
 
-    content = upload_and_download(api_client, build_jpeg(80, 60, exif=damaged_exif))
+    content = round_trip_photo(api_client, build_jpeg(80, 60, exif=damaged_exif))
 
     assert get_image_size(content) == (60, 80)
 
@@ -84,36 +88,44 @@ def test_metadata_is_removed(api_client):
     exif = build_exif(ExifTags.Base.Artist, "private")
     jpeg = build_jpeg(exif=exif, comment="private", xmp=b"private")
 
-    assert b"private" not in upload_and_download(api_client, jpeg)
+    assert b"private" not in round_trip_photo(api_client, jpeg)
 
 
 def test_large_photo_is_scaled_to_a_long_edge_of_1600(api_client):
-    assert get_image_size(upload_and_download(api_client, build_jpeg(1500, 2000))) == (1200, 1600)
+    assert get_image_size(round_trip_photo(api_client, build_jpeg(1500, 2000))) == (1200, 1600)
 
 
 def test_thumbnail_has_a_long_edge_of_400(api_client):
-    thumbnail = upload_and_download(api_client, build_jpeg(1600, 1200), "?size=thumbnail")
+    thumbnail = round_trip_photo(api_client, build_jpeg(1600, 1200), "?size=thumbnail")
 
     assert get_image_size(thumbnail) == (400, 300)
 
 
 def test_thumbnail_of_a_very_narrow_image_is_not_empty(api_client):
-    thumbnail = upload_and_download(api_client, build_jpeg(5000, 1), "?size=thumbnail")
+    thumbnail = round_trip_photo(api_client, build_jpeg(5000, 1), "?size=thumbnail")
 
     assert get_image_size(thumbnail) == (400, 1)
 
 
-def test_png_is_stored_as_jpeg(api_client):
-    assert get_image_size(upload_and_download(api_client, build_png(30, 20))) == (30, 20)
+@pytest.mark.parametrize(
+    ("format_name", "mode"), [("PNG", "1"), ("PNG", "RGB"), ("WEBP", "RGB"), ("JPEG", "CMYK")]
+)
+def test_each_accepted_format_is_stored_as_jpeg(api_client, format_name, mode):
+    content = encode_image(Image.new(mode, (30, 20)), format_name)
+
+    assert get_image_size(round_trip_photo(api_client, content)) == (30, 20)
 
 
 def test_transparent_pixels_become_white(api_client):
-    buffer = BytesIO()
-    Image.new("RGBA", (8, 8), (0, 0, 0, 0)).save(buffer, "PNG")
+    content = encode_image(Image.new("RGBA", (8, 8), (0, 0, 0, 0)), "PNG")
 
-    content = upload_and_download(api_client, buffer.getvalue())
+    assert get_first_pixel(round_trip_photo(api_client, content)) == (255, 255, 255)
 
-    assert Image.open(BytesIO(content)).getpixel((0, 0)) == (255, 255, 255)
+
+def test_16_bit_image_keeps_its_brightness(api_client):
+    content = encode_image(Image.new("I;16", (8, 8), 0x8000), "PNG")
+
+    assert get_first_pixel(round_trip_photo(api_client, content)) == (128, 128, 128)
 
 
 def test_files_are_named_by_tenant_and_photo_id(app, api_client, tenant):
@@ -154,7 +166,9 @@ def test_file_over_15_mb_is_refused(api_client, excess_byte_count):
 
 @pytest.mark.parametrize("height", [5001, 12_000, 25_000])
 def test_image_over_40_megapixels_is_refused(api_client, height):
-    response = api_client.post("/photos", data=build_photo_form(uuid4(), build_png(8000, height)))
+    content = encode_image(Image.new("1", (8000, height)), "PNG")
+
+    response = api_client.post("/photos", data=build_photo_form(uuid4(), content))
 
     assert get_error(response) == (413, "payload_too_large")
 

@@ -49,6 +49,4 @@ def upload_photo() -> dict[str, Any]:
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
 def download_photo(photo_id: UUID, size: str | None = None) -> Response:
     """Download a photo or its thumbnail."""
-    response = send_file(get_stored_photo_path(photo_id, is_thumbnail=size == "thumbnail"))
-    response.cache_control.private = True
-    return response
+    return send_file(get_stored_photo_path(photo_id, is_thumbnail=size == "thumbnail"))

@@ -77,8 +77,11 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         foreground = image.convert("RGBA")
         background.paste(foreground, mask=foreground)
         return background
-    # `convert` copies an image that already has the mode.
-    return image if image.mode == "RGB" else image.convert("RGB")
+    if image.mode == "I;16":
+        # `convert` clips 16-bit values instead of scaling them.
+        return image.point(lambda value: value / 256).convert("RGB")
+    # `convert` always copies, which takes longer than decoding a phone's photo.
+    return image if (image.format, image.mode) == ("JPEG", "RGB") else image.convert("RGB")
 
 
 def _scale_down(image: Image.Image, max_edge: int) -> Image.Image:
