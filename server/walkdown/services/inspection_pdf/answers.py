@@ -9,6 +9,7 @@ from reportlab.platypus import Flowable, KeepTogether, Spacer
 
 from walkdown.domain.formatting import format_count, format_score, format_status, get_score_tone
 from walkdown.services.inspection_pdf import theme
+from walkdown.services.inspection_pdf.bidirectional_text import has_right_to_left_text
 from walkdown.services.inspection_pdf.elements import (
     TAG_WIDTH,
     build_cell_text,
@@ -61,8 +62,10 @@ def _build_item(item: ReportItem, photo_paths: Mapping[UUID, Path]) -> list[Flow
         flowables.append(build_text(item.answer_text, FREE_TEXT))
     if item.allowed_range_text:
         flowables.append(build_text(f"Allowed: {item.allowed_range_text}", NOTE))
-    if item.answer.note:
-        flowables.append(build_text(f"Note: {item.answer.note}", NOTE))
+    if note := item.answer.note:
+        # A line takes its direction from its first word, which must not be the label.
+        separator = "\n" if has_right_to_left_text(note) else " "
+        flowables.append(build_text(f"Note:{separator}{note}", NOTE))
     for order in item.work_orders:
         order_text = f"{order.display_number} {order.title} ({format_status(order.status)})"
         flowables.append(build_text(order_text, WORK_ORDER))

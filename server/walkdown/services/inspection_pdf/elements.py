@@ -7,16 +7,22 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Paragraph, Table
 
 from walkdown.services.inspection_pdf import theme
+from walkdown.services.inspection_pdf.bidirectional_text import (
+    BidirectionalParagraph,
+    has_right_to_left_text,
+)
 from walkdown.services.inspection_pdf.markup import convert_to_markup
 
 TAG_WIDTH = 112
 
 
-def build_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
+def build_text(text: str, style: ParagraphStyle = theme.BODY) -> Flowable:
+    if has_right_to_left_text(text):
+        return BidirectionalParagraph(text, style)
     return Paragraph(convert_to_markup(text, style.fontName), style)
 
 
-def build_cell_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
+def build_cell_text(text: str, style: ParagraphStyle = theme.BODY) -> Flowable:
     """Build a paragraph without line breaks, because a table row must fit on one page."""
     return build_text(" ".join(text.split()), style)
 

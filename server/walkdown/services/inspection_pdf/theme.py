@@ -36,8 +36,9 @@ TONE_CONTAINER_COLORS = {
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = "Inter-Regular"
 SEMIBOLD_FONT = "Inter-SemiBold"
-# Chinese, Japanese and Korean. The file is large, so it is loaded only when a text needs it.
 CJK_FONT = "WenQuanYiMicroHei"
+# Each is loaded only when those before it lack a character, so the largest is last.
+FALLBACK_FONTS = ("NotoSansHebrew-Regular", "NotoSansArabic-Regular", "NotoEmoji-Regular", CJK_FONT)
 
 BODY = ParagraphStyle(
     "body", fontName=REGULAR_FONT, fontSize=10, leading=14, textColor=HexColor("#121A26")
