@@ -1,4 +1,4 @@
-"""Believable answers to the demo's questions."""
+"""Plausible answers to the demo's questions."""
 
 from random import Random
 from uuid import uuid4

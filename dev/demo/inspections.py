@@ -20,8 +20,8 @@ from walkdown.services.inspections import store_inspection
 
 # The dashboard shows 90 days and compares them with the 90 days before.
 PERIOD_DAYS = 90
-UNSCHEDULED_VISIT_COUNT = 40
-PREVIOUS_PERIOD_VISIT_COUNT = 89
+UNSCHEDULED_INSPECTION_COUNT = 40
+PREVIOUS_PERIOD_INSPECTION_COUNT = 89
 MAX_PHOTO_AGE = timedelta(days=21)
 # Occurrences that were due in these last days stay uncompleted, so that phones show some overdue.
 OVERDUE_DAYS = 2
@@ -50,7 +50,7 @@ ACCOUNTS_BY_TEMPLATE = {
 
 
 @dataclass(frozen=True)
-class Visit:
+class InspectionPlan:
     """An inspection to store."""
 
     template_name: str
@@ -63,44 +63,44 @@ class Visit:
 def create_inspection_history(
     site: DemoSite, past_occurrences: list[PastOccurrence], random: Random
 ) -> None:
-    visits = [
-        *_plan_scheduled_visits(site, past_occurrences, random),
-        *_plan_unscheduled_visits(site, UNSCHEDULED_VISIT_COUNT, 1, random),
-        *_plan_unscheduled_visits(site, PREVIOUS_PERIOD_VISIT_COUNT, PERIOD_DAYS, random),
-        Visit("kitchen_hygiene", "HCE", get_current_time() - timedelta(minutes=2)),
+    plans = [
+        *_plan_scheduled_inspections(site, past_occurrences, random),
+        *_plan_unscheduled_inspections(site, UNSCHEDULED_INSPECTION_COUNT, 1, random),
+        *_plan_unscheduled_inspections(site, PREVIOUS_PERIOD_INSPECTION_COUNT, PERIOD_DAYS, random),
+        InspectionPlan("kitchen_hygiene", "HCE", get_current_time() - timedelta(minutes=2)),
     ]
-    for visit in visits:
-        upload_inspection(site, visit, random)
+    for plan in plans:
+        upload_inspection(site, plan, random)
 
 
-def upload_inspection(site: DemoSite, visit: Visit, random: Random) -> UUID:
-    inspector = site.users["technician" if visit.template_name == "boiler_log" else "inspector"]
-    template = site.templates[visit.template_name]
+def upload_inspection(site: DemoSite, plan: InspectionPlan, random: Random) -> UUID:
+    inspector = site.users["technician" if plan.template_name == "boiler_log" else "inspector"]
+    template = site.templates[plan.template_name]
     duration = timedelta(minutes=len(template.questions) + random.randint(2, 12))
     payload = {
         "id": uuid4(),
         "templateId": template.id,
         "templateVersion": 1,
-        "accountId": site.account_ids[visit.account_code],
-        "occurrenceId": visit.occurrence_id,
-        "startedAt": visit.completed_at - duration,
-        "completedAt": visit.completed_at,
-        "answers": _answer_questions(site, visit, inspector, random),
+        "accountId": site.account_ids[plan.account_code],
+        "occurrenceId": plan.occurrence_id,
+        "startedAt": plan.completed_at - duration,
+        "completedAt": plan.completed_at,
+        "answers": _answer_questions(site, plan, inspector, random),
     }
     store_inspection(inspector, InspectionUploadSchema().loads(orjson.dumps(payload)))
     return payload["id"]
 
 
 def _answer_questions(
-    site: DemoSite, visit: Visit, inspector: User, random: Random
+    site: DemoSite, plan: InspectionPlan, inspector: User, random: Random
 ) -> list[Definition]:
-    age = get_current_time() - visit.completed_at
+    age = get_current_time() - plan.completed_at
     age_factor = min(0.5 + age.days / PERIOD_DAYS, 1.35)
-    probability = FAILURE_PROBABILITIES_BY_ACCOUNT[visit.account_code] * age_factor
+    probability = FAILURE_PROBABILITIES_BY_ACCOUNT[plan.account_code] * age_factor
     answers = []
-    for question in site.templates[visit.template_name].questions:
+    for question in site.templates[plan.template_name].questions:
         is_random_failure = random.random() < probability * question.get("failureFactor", 1)
-        is_failed = is_random_failure or question["id"] == visit.failed_question_id
+        is_failed = is_random_failure or question["id"] == plan.failed_question_id
         answer = build_answer(question, is_failed, random)
         if is_failed and "photo" in question and age < MAX_PHOTO_AGE:
             photo_id = upload_photo(
@@ -108,42 +108,46 @@ def _answer_questions(
                 question["photo"],
                 PhotoOwnerType.ANSWER,
                 answer["id"],
-                visit.completed_at,
+                plan.completed_at,
             )
             answer["photoIds"].append(photo_id)
         answers.append(answer)
     return answers
 
 
-def _plan_scheduled_visits(
+def _plan_scheduled_inspections(
     site: DemoSite, past_occurrences: list[PastOccurrence], random: Random
-) -> list[Visit]:
+) -> list[InspectionPlan]:
     last_completed_date = site.tenant.today - timedelta(days=OVERDUE_DAYS + 1)
-    visits = []
+    plans = []
     for occurrence in past_occurrences:
         if occurrence.due_date > last_completed_date or random.random() < MISSED_PROBABILITY:
             continue
         delay = timedelta(days=1 if random.random() < LATE_PROBABILITY else 0)
         completed_at = choose_working_time(site, occurrence.due_date + delay, random)
-        visits.append(
-            Visit(occurrence.template_name, occurrence.account_code, completed_at, occurrence.id)
+        plans.append(
+            InspectionPlan(
+                occurrence.template_name, occurrence.account_code, completed_at, occurrence.id
+            )
         )
-    return visits
+    return plans
 
 
-def _plan_unscheduled_visits(
-    site: DemoSite, visit_count: int, min_age_days: int, random: Random
-) -> list[Visit]:
-    """Spread `visit_count` visits evenly over the period that ended `min_age_days` ago."""
-    rotation = [(name, code) for name, codes in ACCOUNTS_BY_TEMPLATE.items() for code in codes]
-    random.shuffle(rotation)
-    visits = []
-    for index in range(visit_count):
-        template_name, account_code = rotation[index % len(rotation)]
-        age = timedelta(days=min_age_days + index * (PERIOD_DAYS - 1) // visit_count)
+def _plan_unscheduled_inspections(
+    site: DemoSite, inspection_count: int, min_age_days: int, random: Random
+) -> list[InspectionPlan]:
+    """Spread the inspections evenly over the period that ended `min_age_days` ago."""
+    name_code_pairs = [
+        (name, code) for name, codes in ACCOUNTS_BY_TEMPLATE.items() for code in codes
+    ]
+    random.shuffle(name_code_pairs)
+    plans = []
+    for index in range(inspection_count):
+        template_name, account_code = name_code_pairs[index % len(name_code_pairs)]
+        age = timedelta(days=min_age_days + index * (PERIOD_DAYS - 1) // inspection_count)
         completed_at = choose_working_time(site, site.tenant.today - age, random)
-        visits.append(Visit(template_name, account_code, completed_at))
-    return visits
+        plans.append(InspectionPlan(template_name, account_code, completed_at))
+    return plans
 
 
 def choose_working_time(site: DemoSite, day: date, random: Random) -> datetime:

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 import orjson
 
 from dev.demo.data_files import Definition, read_data_file
-from dev.demo.inspections import PERIOD_DAYS, Visit, choose_working_time, upload_inspection
+from dev.demo.inspections import PERIOD_DAYS, InspectionPlan, choose_working_time, upload_inspection
 from dev.demo.photos import upload_photo
 from dev.demo.site import DemoSite
 from walkdown.domain.enums import PhotoOwnerType
@@ -56,9 +56,9 @@ def create_current_work_orders(site: DemoSite, random: Random) -> None:
             upload_photo(author, scene_name, PhotoOwnerType.WORK_ORDER, work_order_id, created_at)
             for scene_name in definition.get("photos", [])
         ]
-        for position, comment in enumerate(definition.get("comments", []), start=1):
+        for comment_number, comment in enumerate(definition.get("comments", []), start=1):
             commenter = site.users[comment["author"]]
-            commented_at = created_at + timedelta(minutes=50 * position)
+            commented_at = created_at + timedelta(minutes=50 * comment_number)
             add_comment(commenter, work_order_id, comment["body"], created_at=commented_at)
         _advance_status(site.users["technician"], work_order_id, definition, photo_ids)
 
@@ -101,11 +101,11 @@ def _create_source_inspection(
     source = definition["source"]
     template = site.templates[source["template"]]
     [question] = [entry for entry in template.questions if entry["text"] == source["question"]]
-    visit = Visit(
+    plan = InspectionPlan(
         source["template"], definition["account"], completed_at, failed_question_id=question["id"]
     )
     return {
-        "sourceInspectionId": upload_inspection(site, visit, random),
+        "sourceInspectionId": upload_inspection(site, plan, random),
         "sourceQuestionId": question["id"],
         "sourceTemplateId": template.id,
     }

@@ -5,7 +5,7 @@ from tests.factories import create_api_client, create_user, create_work_order
 
 @pytest.fixture
 def second_api_client(app, user):
-    """A colleague's phone."""
+    """An API client of another user."""
     return create_api_client(app, create_user(display_name="Sam Okafor"))
 
 

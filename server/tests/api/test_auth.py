@@ -16,11 +16,11 @@ def session(client, user):
     return sign_in(client).json
 
 
-def download_with(client, token):
+def download_groups(client, token):
     return client.get("/sync/groups", headers=build_bearer_header(token))
 
 
-def refresh_with(client, token):
+def refresh_session(client, token):
     return client.post("/auth/refresh", json={"refreshToken": token})
 
 
@@ -78,52 +78,52 @@ def test_subscription_includes_its_last_day_in_the_time_zone_of_the_site(client,
 
 def test_access_token_expires_after_15_minutes(client, session):
     with advance_clock(minutes=16):
-        assert get_error(download_with(client, session["accessToken"])) == INVALID_TOKEN
+        assert get_error(download_groups(client, session["accessToken"])) == INVALID_TOKEN
 
 
 def test_refresh_replaces_an_expired_access_token(client, session):
     with advance_clock(days=30):
-        access_token = refresh_with(client, session["refreshToken"]).json["accessToken"]
+        access_token = refresh_session(client, session["refreshToken"]).json["accessToken"]
 
-        assert download_with(client, access_token).status_code == 200
+        assert download_groups(client, access_token).status_code == 200
 
 
 def test_refresh_token_still_works_after_a_lost_response(client, session):
-    refresh_with(client, session["refreshToken"])
+    refresh_session(client, session["refreshToken"])
 
-    assert refresh_with(client, session["refreshToken"]).status_code == 200
+    assert refresh_session(client, session["refreshToken"]).status_code == 200
 
 
 def test_refresh_token_expires_after_90_unused_days(client, session):
     with advance_clock(days=91):
-        assert get_error(refresh_with(client, session["refreshToken"])) == INVALID_TOKEN
+        assert get_error(refresh_session(client, session["refreshToken"])) == INVALID_TOKEN
 
 
 def test_refresh_restarts_the_90_days(client, session):
     with advance_clock(days=89):
-        refresh_with(client, session["refreshToken"])
+        refresh_session(client, session["refreshToken"])
 
     with advance_clock(days=178):
-        assert refresh_with(client, session["refreshToken"]).status_code == 200
+        assert refresh_session(client, session["refreshToken"]).status_code == 200
 
 
 def test_refresh_token_is_not_an_access_token(client, session):
-    assert get_error(download_with(client, session["refreshToken"])) == INVALID_TOKEN
+    assert get_error(download_groups(client, session["refreshToken"])) == INVALID_TOKEN
 
 
 def test_access_token_is_not_a_refresh_token(client, session):
-    assert get_error(refresh_with(client, session["accessToken"])) == INVALID_TOKEN
+    assert get_error(refresh_session(client, session["accessToken"])) == INVALID_TOKEN
 
 
 @pytest.mark.parametrize("token", ["", "garbage", "a.b.c", "é"])
 def test_malformed_token_is_401(client, token):
-    assert get_error(download_with(client, token)) == INVALID_TOKEN
+    assert get_error(download_groups(client, token)) == INVALID_TOKEN
 
 
 def test_token_signed_with_another_key_is_refused(app, client, session, monkeypatch):
     monkeypatch.setitem(app.config, "JWT_SECRET_KEY", "another key of at least 32 characters")
 
-    assert get_error(download_with(client, session["accessToken"])) == INVALID_TOKEN
+    assert get_error(download_groups(client, session["accessToken"])) == INVALID_TOKEN
 
 
 def test_sign_out_leaves_the_other_phones_of_the_user_signed_in(client, session):
@@ -131,25 +131,28 @@ def test_sign_out_leaves_the_other_phones_of_the_user_signed_in(client, session)
 
     client.post("/auth/logout", json={"refreshToken": session["refreshToken"]})
 
-    assert download_with(client, other_session["accessToken"]).status_code == 200
+    assert download_groups(client, other_session["accessToken"]).status_code == 200
 
 
 def test_password_change_revokes_both_tokens(client, user, session):
     set_password(user, "a different password")
     db.session.commit()
 
-    assert get_error(download_with(client, session["accessToken"])) == INVALID_TOKEN
-    assert get_error(refresh_with(client, session["refreshToken"])) == INVALID_TOKEN
+    assert get_error(download_groups(client, session["accessToken"])) == INVALID_TOKEN
+    assert get_error(refresh_session(client, session["refreshToken"])) == INVALID_TOKEN
 
 
 def test_deactivation_revokes_both_tokens(client, user, session):
     update_record(user, active=False)
 
-    assert get_error(download_with(client, session["accessToken"])) == INVALID_TOKEN
-    assert get_error(refresh_with(client, session["refreshToken"])) == INVALID_TOKEN
+    assert get_error(download_groups(client, session["accessToken"])) == INVALID_TOKEN
+    assert get_error(refresh_session(client, session["refreshToken"])) == INVALID_TOKEN
 
 
 def test_ended_subscription_blocks_a_refresh(client, tenant, session):
     update_record(tenant, subscription_end_date=tenant.today - timedelta(days=1))
 
-    assert get_error(refresh_with(client, session["refreshToken"])) == (403, "subscription_ended")
+    assert get_error(refresh_session(client, session["refreshToken"])) == (
+        403,
+        "subscription_ended",
+    )

@@ -49,7 +49,7 @@ def test_console_edit_by_the_same_user_is_a_conflict(api_client, user, work_orde
     assert upload_mutation(api_client, payload)["hasConflict"] is True
 
 
-def test_close_and_reassignment_both_stand(api_client, second_api_client, work_order):
+def test_close_and_reassignment_are_both_applied(api_client, second_api_client, work_order):
     group = create_group()
     payload = build_close_payload(work_order)
     upload_mutation(

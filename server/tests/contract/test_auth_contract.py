@@ -4,7 +4,7 @@ from tests.sync_helpers import build_bearer_header, get_error, sign_in
 from walkdown.schemas.auth import SessionSchema
 
 
-def download_with(client, session):
+def download_accounts(client, session):
     return client.get("/sync/accounts", headers=build_bearer_header(session["accessToken"]))
 
 
@@ -40,7 +40,7 @@ def test_request_without_a_token_is_refused(client):
 def test_refresh_returns_a_working_session(client):
     session = client.post("/auth/refresh", json=sign_in(client).json).json
 
-    assert download_with(client, session).status_code == 200
+    assert download_accounts(client, session).status_code == 200
 
 
 def test_sign_out_revokes_both_tokens(client):
@@ -48,7 +48,7 @@ def test_sign_out_revokes_both_tokens(client):
 
     client.post("/auth/logout", json=session)
 
-    assert get_error(download_with(client, session)) == (401, "invalid_token")
+    assert get_error(download_accounts(client, session)) == (401, "invalid_token")
     assert get_error(client.post("/auth/refresh", json=session)) == (401, "invalid_token")
 
 

@@ -16,7 +16,7 @@ def parametrize_cases(group_name):
 
 
 @parametrize_cases("scoring")
-def test_score(case):
+def test_score_matches_the_shared_case(case):
     questions = [build_question(**question) for question in case["questions"]]
     values = [answer.get("value") if answer else None for answer in case["answers"]]
 
@@ -26,7 +26,7 @@ def test_score(case):
 
 
 @parametrize_cases("failure")
-def test_failed_answer(case):
+def test_failure_matches_the_shared_case(case):
     question, answer = build_question(**case["question"]), case["answer"]
 
     is_failed = is_failed_answer(question, answer.get("value"), answer.get("na", False))
@@ -35,7 +35,7 @@ def test_failed_answer(case):
 
 
 @parametrize_cases("answered")
-def test_answered(case):
+def test_answered_state_matches_the_shared_case(case):
     question, answer = build_question(**case["question"]), case["answer"]
 
     result = is_answered(
@@ -74,5 +74,5 @@ def test_value_that_the_question_does_not_offer_is_invalid(question, value):
         ({"type": "text"}, None, ""),
     ],
 )
-def test_answer_text(question, value, expected_text):
+def test_answer_is_formatted_for_its_question_type(question, value, expected_text):
     assert format_answer(build_question(**question), value) == expected_text

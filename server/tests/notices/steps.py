@@ -25,8 +25,8 @@ def get_notice(party):
     ).one()
 
 
-def run_periodic_delivery(at=None):
-    with time_machine.travel(at or get_current_time(), tick=False):
+def run_periodic_delivery(current_time=None):
+    with time_machine.travel(current_time or get_current_time(), tick=False):
         enqueue_due_notices()
 
 

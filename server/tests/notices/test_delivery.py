@@ -53,7 +53,7 @@ def test_unreachable_mail_server_leaves_the_notice_pending(undelivered_notice):
 def test_retry_succeeds_after_the_mail_server_recovers(undelivered_notice, smtp_sink, email_party):
     smtp_sink.start()
 
-    run_periodic_delivery(at=undelivered_notice.next_attempt_at)
+    run_periodic_delivery(current_time=undelivered_notice.next_attempt_at)
 
     notice = get_notice(email_party)
     assert (notice.status, notice.attempt_count, notice.last_error) == (NoticeStatus.SENT, 2, None)
@@ -69,7 +69,7 @@ def test_retry_delay_doubles_up_to_15_minutes(undelivered_notice, email_party):
     delays_in_minutes = []
     for _ in range(6):
         attempt_time = get_notice(email_party).next_attempt_at
-        run_periodic_delivery(at=attempt_time)
+        run_periodic_delivery(current_time=attempt_time)
         delay = get_notice(email_party).next_attempt_at - attempt_time
         delays_in_minutes.append(delay.total_seconds() / 60)
 
@@ -79,7 +79,7 @@ def test_retry_delay_doubles_up_to_15_minutes(undelivered_notice, email_party):
 def test_notice_fails_after_its_last_attempt(undelivered_notice, email_party):
     update_record(undelivered_notice, attempt_count=MAX_ATTEMPT_COUNT - 1)
 
-    run_periodic_delivery(at=undelivered_notice.next_attempt_at)
+    run_periodic_delivery(current_time=undelivered_notice.next_attempt_at)
 
     assert get_notice(email_party).status == NoticeStatus.FAILED
 
@@ -168,9 +168,9 @@ def test_repeat_after_a_worker_crash_has_the_same_message_id(undelivered_notice,
     smtp_sink.start()
     retry_time = undelivered_notice.next_attempt_at
     with patch.object(db.session, "commit", side_effect=SystemExit), pytest.raises(SystemExit):
-        run_periodic_delivery(at=retry_time)
+        run_periodic_delivery(current_time=retry_time)
 
-    run_periodic_delivery(at=retry_time)
+    run_periodic_delivery(current_time=retry_time)
 
     first_message, repeated_message = smtp_sink.messages
     assert repeated_message["Message-ID"] == first_message["Message-ID"]

@@ -28,7 +28,7 @@ pytestmark = pytest.mark.usefixtures("email_party")
 for_each_part = pytest.mark.parametrize("get_part", [get_text_part, get_html_part])
 
 
-def close_with_photos(api_client, photo_count):
+def close_work_order_with_photos(api_client, photo_count):
     work_order = create_work_order()
     photo_ids = [create_photo(work_order.id).id for _ in range(photo_count)]
     close_work_order(api_client, work_order, photoIds=photo_ids)
@@ -104,7 +104,7 @@ def test_work_order_email_has_the_resolution(api_client, smtp_sink, get_part):
 
 
 def test_work_order_email_shows_its_photo_inline(api_client, smtp_sink):
-    close_with_photos(api_client, photo_count=1)
+    close_work_order_with_photos(api_client, photo_count=1)
 
     [message] = smtp_sink.messages
     [image_part] = list_image_parts(message)
@@ -113,7 +113,7 @@ def test_work_order_email_shows_its_photo_inline(api_client, smtp_sink):
 
 
 def test_work_order_email_limits_its_photos(api_client, smtp_sink):
-    close_with_photos(api_client, photo_count=MAX_INLINE_PHOTOS + 1)
+    close_work_order_with_photos(api_client, photo_count=MAX_INLINE_PHOTOS + 1)
 
     assert len(list_image_parts(smtp_sink.messages[0])) == MAX_INLINE_PHOTOS
 
@@ -127,7 +127,7 @@ def test_delayed_email_has_the_resolution_of_a_reopened_order(
     reopen_work_order(user, work_order.id, work_order.version)
     smtp_sink.start()
 
-    run_periodic_delivery(at=get_notice(email_party).next_attempt_at)
+    run_periodic_delivery(current_time=get_notice(email_party).next_attempt_at)
 
     assert "Replaced the trap." in get_text_part(smtp_sink.messages[0])
 

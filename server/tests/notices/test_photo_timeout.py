@@ -34,7 +34,7 @@ def test_notice_is_sent_when_the_last_listed_photo_arrives(work_order, outbox):
 
 
 def test_notice_is_sent_without_its_photos_after_15_minutes(work_order, email_party, outbox):
-    run_periodic_delivery(at=get_notice(email_party).created_at + timedelta(minutes=15))
+    run_periodic_delivery(current_time=get_notice(email_party).created_at + timedelta(minutes=15))
 
     [message] = outbox
     assert "Not shown here: 2 photos." in message.html

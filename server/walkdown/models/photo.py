@@ -4,9 +4,8 @@ from uuid import UUID
 from sqlalchemy.orm import Mapped, mapped_column
 
 from walkdown.domain.enums import PhotoOwnerType
-from walkdown.models.base import build_foreign_key, build_index, build_reference, get_current_time
+from walkdown.models.base import build_foreign_key, build_index, get_current_time
 from walkdown.models.tenant_scope import TenantModel
-from walkdown.models.user import User
 
 
 class Photo(TenantModel):
@@ -23,5 +22,3 @@ class Photo(TenantModel):
     uploaded_by_id: Mapped[UUID]
     taken_at: Mapped[datetime]
     received_at: Mapped[datetime] = mapped_column(default=get_current_time)
-
-    uploaded_by: Mapped[User] = build_reference("Photo.uploaded_by_id", "User")
