@@ -42,7 +42,8 @@ const createPhoneProject = (platformName, testOptions) => ({
 module.exports = {
   globalSetup: '<rootDir>/__tests__/support/setupGlobal.js',
   globalTeardown: '<rootDir>/__tests__/support/teardownGlobal.js',
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // A screen test is idle about half of the time, while it waits for a press or a response.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
   testTimeout: 120_000,
   projects: [
     {
