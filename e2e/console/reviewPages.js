@@ -37,6 +37,8 @@ const visitSignedOutPages = async (page, onPage) => {
   await onPage('sign-in-refused');
   await site.endSubscription();
   await visitPaths(page, site, onPage, { 'error-subscription-ended': '/' });
+  await page.goto(`${site.url.replace('://', '://unknown-')}/console/`);
+  await onPage('error-site-not-found');
 };
 
 const visitEmptyPages = async (page, onPage) => {
@@ -47,6 +49,7 @@ const visitEmptyPages = async (page, onPage) => {
     'inspections-empty': '/inspections',
     'work-orders-empty': '/work-orders',
     'notices-empty': '/notices',
+    'scheduled-inspections-empty': '/scheduled-inspections',
     'error-not-found': '/missing',
     password: '/password',
   });
@@ -68,7 +71,10 @@ const visitDemoPages = async (page, onPage) => {
     'inspections-no-match': '/inspections?q=zeppelin',
     'inspections-failed-question': `/inspections?question=${answer.questionId}`,
     'inspection-report': `/inspections/${answer.inspectionId}`,
+    'scheduled-inspections': '/scheduled-inspections',
+    'scheduled-inspections-late': '/scheduled-inspections?outcome=late',
     'work-orders': '/work-orders',
+    'work-order-from-answer': `/work-orders/new?answer=${answer.id}`,
     'work-orders-no-match': '/work-orders?q=zeppelin',
     'work-order': `/work-orders/${comments[0].workOrderId}`,
   });
@@ -100,6 +106,7 @@ const visitWorkOrderForms = async (page, onPage) => {
 
   await visitPaths(page, site, onPage, {
     'work-orders-empty-tab': '/work-orders?view=overdue',
+    'work-orders-match-in-other-tab': '/work-orders?view=closed&q=tap',
     'error-admins-only': '/settings',
     'work-order-edit': `/work-orders/${workOrderId}/edit`,
   });

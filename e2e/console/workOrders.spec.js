@@ -101,6 +101,17 @@ test('a filter keeps the focus after it reloads the list', async ({ page }) => {
   await expect(page.getByLabel('Priority')).toBeFocused();
 });
 
+test('clearing the search field shows the whole list again', async ({
+  page,
+}) => {
+  const site = await openWorkOrderPage(page);
+  await openConsolePage(page, site, '/work-orders?q=zeppelin');
+
+  await page.getByRole('searchbox').press('Escape');
+
+  await expect(page.getByRole('link', { name: TITLE })).toBeVisible();
+});
+
 test('a stale edit is saved beside the other change after a second submit', async ({
   page,
 }) => {

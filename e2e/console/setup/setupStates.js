@@ -182,6 +182,22 @@ export const EDITOR_STATES = {
       await waitUntilDraftSaved(page);
     },
   ],
+  'editor-discard': [
+    '/templates/new',
+    async page => {
+      await renameTemplate(page, 'Roof check');
+      await waitUntilDraftSaved(page);
+      await getButton(page, 'Discard draft').click();
+    },
+  ],
+  'editor-offline': [
+    '/templates/new',
+    async page => {
+      await page.route('**/draft', route => route.abort(), { times: 1 });
+      await renameTemplate(page, 'Roof check');
+      await page.getByText('The site can’t be reached').waitFor();
+    },
+  ],
   'editor-conflict': [
     '/templates/new',
     async page => {

@@ -27,7 +27,7 @@ PAGES_BY_ERROR_TYPE = {
     SubscriptionEndedError: ErrorPage(
         "time",
         "This subscription has ended",
-        "Your organisation's data is kept. Renew the subscription to use the site again.",
+        "Your organisation’s data is kept. Renew the subscription to use the site again.",
         has_dashboard_link=False,
     ),
     CSRFError: ErrorPage(

@@ -2,6 +2,7 @@
 @import 'tom-select/dist/css/tom-select.css';
 @import './styles/base.css';
 @import './styles/layout.css';
+@import './styles/sidebar.css';
 @import './styles/buttons.css';
 @import './styles/cards.css';
 @import './styles/forms.css';

@@ -30,7 +30,7 @@ const refreshPanels = async () => {
 
 const showLiveStatus = isLive => {
   liveStatus.textContent = isLive ? 'Live' : 'Reconnecting';
-  liveStatus.className = `tag live-status ${isLive ? 'tag-success' : 'tag-warning'}`;
+  liveStatus.className = `tag live-status ${isLive ? 'tone-success' : 'tone-warning'}`;
 };
 
 watchChanges({ refresh: refreshPanels, onStatusChange: showLiveStatus });

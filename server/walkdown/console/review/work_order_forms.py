@@ -47,7 +47,9 @@ class WorkOrderForm(AssignForm):
             limit_length(limits.MAX_TITLE_LENGTH),
         ],
     )
-    description = MultilineTextField("Description", [limit_length(limits.MAX_DESCRIPTION_LENGTH)])
+    description = MultilineTextField(
+        "Description (optional)", [limit_length(limits.MAX_DESCRIPTION_LENGTH)]
+    )
     account_id = AccountField("Account", [require_value("Choose an account.")])
     priority = RadioField(
         "Priority",
@@ -55,7 +57,7 @@ class WorkOrderForm(AssignForm):
         coerce=Priority,
         default=Priority.NORMAL,
     )
-    due_date = DayField("Due date")
+    due_date = DayField("Due date (optional)")
 
     def get_values(self) -> dict[str, Any]:
         return {**{name: self[name].data for name in COLUMN_FIELD_NAMES}, **super().get_values()}

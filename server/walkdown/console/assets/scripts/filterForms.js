@@ -2,11 +2,19 @@ const FOCUSED_FILTER_KEY = 'focusedFilterName';
 
 const submitOnChange = form => {
   form.addEventListener('change', ({ target }) => {
-    if (target.matches('select, [type="checkbox"], [type="file"]')) {
+    if (target.matches('select, [type="file"]')) {
       sessionStorage.setItem(FOCUSED_FILTER_KEY, target.name);
       form.requestSubmit();
     }
   });
+  // A search field's own clear button changes its value without submitting the form.
+  form
+    .querySelector('[type="search"]')
+    ?.addEventListener('search', ({ target }) => {
+      if (target.value === '' && target.defaultValue !== '') {
+        form.requestSubmit();
+      }
+    });
 };
 
 /** Submitting loads a new page, which would send a keyboard user back to its start. */

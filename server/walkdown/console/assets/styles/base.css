@@ -51,13 +51,11 @@ body {
 
 h1,
 h2,
-h3,
 p,
 ul,
 ol,
 dl,
-dd,
-figure {
+dd {
   margin: 0;
 }
 
@@ -76,11 +74,6 @@ h1 {
 
 h2 {
   font-size: 1rem;
-  font-weight: 600;
-}
-
-h3 {
-  font-size: 0.9375rem;
   font-weight: 600;
 }
 
@@ -147,6 +140,13 @@ textarea {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
+}
+
+.line-clamp {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
 .text-link {

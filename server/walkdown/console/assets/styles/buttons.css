@@ -23,7 +23,6 @@
 }
 
 .button:disabled,
-.icon-button:disabled,
 [aria-busy='true'] [type='submit'] {
   opacity: 0.5;
   pointer-events: none;

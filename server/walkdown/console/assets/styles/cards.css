@@ -55,31 +55,26 @@
   font-weight: 700;
 }
 
-.tag-neutral,
 .tone-neutral {
   background: var(--color-background);
   color: var(--color-text-secondary);
 }
 
-.tag-primary,
 .tone-primary {
   background: var(--color-primary-container);
   color: var(--color-primary);
 }
 
-.tag-success,
 .tone-success {
   background: var(--color-success-container);
   color: var(--color-success);
 }
 
-.tag-warning,
 .tone-warning {
   background: var(--color-warning-container);
   color: var(--color-warning);
 }
 
-.tag-error,
 .tone-error {
   background: var(--color-error-container);
   color: var(--color-error);

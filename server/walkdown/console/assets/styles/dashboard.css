@@ -1,3 +1,14 @@
+.page-header > [role='search'] {
+  margin-right: -16px;
+}
+
+/* The filters get a line of their own when they do not fit beside the title. */
+.page-header > [role='search']:has(.date-filter) {
+  flex-basis: 100%;
+  order: 1;
+  min-height: 0;
+}
+
 .live-status::before {
   width: 10px;
   height: 10px;
@@ -115,10 +126,18 @@
   grid-template-columns: repeat(3, 1fr);
 }
 
-.outcomes dd {
+.outcome {
+  display: grid;
+  color: inherit;
   font-size: 1.375rem;
   font-weight: 700;
   line-height: 1.3;
+  text-decoration: none;
+}
+
+.outcome:hover {
+  color: var(--color-primary);
+  text-decoration: underline;
 }
 
 .dot {
@@ -132,7 +151,7 @@
 
 .first-steps {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(240px, 1fr));
+  grid-template-columns: repeat(3, minmax(0, 1fr));
   gap: 12px;
 }
 
@@ -150,11 +169,22 @@
 }
 
 @media (max-width: 900px) {
+  .page-header > [role='search'] {
+    flex-basis: 100%;
+    order: 1;
+    min-height: 0;
+  }
+
+  .page-header:has([role='search']) .page-title {
+    flex-basis: 160px;
+  }
+
   .totals {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 
-  .panels {
+  .panels,
+  .first-steps {
     grid-template-columns: minmax(0, 1fr);
   }
 }

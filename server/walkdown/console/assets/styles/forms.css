@@ -64,12 +64,6 @@ legend.field-label {
   outline-color: var(--color-error);
 }
 
-.input:disabled,
-.input[readonly] {
-  border-color: var(--color-border);
-  background-color: var(--color-background);
-}
-
 textarea.input {
   resize: vertical;
 }

@@ -16,93 +16,6 @@
   transform: none;
 }
 
-.sidebar {
-  background: var(--color-sidebar);
-  color: var(--color-sidebar-text);
-}
-
-.sidebar-content {
-  position: sticky;
-  top: 0;
-  display: flex;
-  flex-direction: column;
-  height: 100vh;
-  padding: 24px 12px 12px;
-  overflow-y: auto;
-}
-
-.sidebar :focus-visible {
-  outline-color: var(--color-accent);
-  outline-offset: -2px;
-}
-
-.brand {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  color: #fff;
-  font-size: 1.1875rem;
-  font-weight: 700;
-  text-decoration: none;
-}
-
-.sidebar .brand {
-  margin: 0 12px 25px;
-}
-
-.sidebar-heading {
-  margin: 21px 12px 8px;
-  font-size: 0.8125rem;
-  font-weight: 500;
-}
-
-.sidebar-link {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  width: 100%;
-  min-height: 40px;
-  padding: 0 12px;
-  border: 0;
-  border-radius: 8px;
-  background: none;
-  color: inherit;
-  font-weight: 500;
-  text-decoration: none;
-  cursor: pointer;
-}
-
-.sidebar-link:hover {
-  background: rgb(255 255 255 / 6%);
-  color: #fff;
-}
-
-.sidebar-link[aria-current] {
-  background: rgb(255 255 255 / 12%);
-  color: #fff;
-}
-
-.sidebar-footer {
-  margin-top: auto;
-  padding-top: 24px;
-}
-
-.sidebar-user {
-  display: flex;
-  align-items: center;
-  gap: 10px;
-  padding: 14px 8px 8px;
-  border-top: 1px solid rgb(255 255 255 / 12%);
-}
-
-.sidebar-user .strong {
-  color: #fff;
-}
-
-.sidebar-user .caption {
-  color: inherit;
-}
-
 .page {
   display: flex;
   flex-direction: column;
@@ -120,9 +33,14 @@
   gap: 12px 24px;
 }
 
-/* The filters wrap one by one, together with the buttons beside them. */
-.page-header [role='search'] {
-  display: contents;
+/* Beside the first line of a long title. */
+.page-header > .row {
+  align-self: start;
+  min-height: 52px;
+}
+
+.page-header > .row:not(:has(*)) {
+  display: none;
 }
 
 .page-title {
@@ -183,45 +101,6 @@
     grid-template-columns: 88px minmax(0, 1fr);
   }
 
-  .sidebar-content {
-    padding-inline: 6px;
-  }
-
-  .sidebar .brand {
-    justify-content: center;
-    margin-bottom: 16px;
-  }
-
-  .sidebar .brand span,
-  .sidebar-user .grow {
-    display: none;
-  }
-
-  .sidebar-user {
-    justify-content: center;
-  }
-
-  .sidebar-heading {
-    margin: 10px 8px 4px;
-    padding-top: 10px;
-    border-top: 1px solid rgb(255 255 255 / 12%);
-    font-size: 0.6875rem;
-    text-align: center;
-  }
-
-  .sidebar-link {
-    flex-direction: column;
-    gap: 3px;
-    padding: 9px 2px;
-    font-size: 0.75rem;
-    line-height: 1.2;
-    text-align: center;
-  }
-
-  .sidebar-link .icon {
-    font-size: 1rem;
-  }
-
   .page {
     padding-inline: 20px;
   }
@@ -230,6 +109,21 @@
 @media (max-width: 900px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
+  }
+
+  /* The buttons move below a title that needs the width. */
+  .page-title:not(:has(.truncate)) {
+    flex-basis: auto;
+  }
+}
+
+@media (max-width: 640px) {
+  .shell {
+    display: block;
+  }
+
+  .page {
+    padding-inline: 12px;
   }
 }
 
@@ -240,7 +134,9 @@
 
   .sidebar,
   .back-link,
-  .page-header .row {
+  .page-header .row,
+  .page .button,
+  .toasts {
     display: none;
   }
 }

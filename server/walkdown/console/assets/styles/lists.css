@@ -90,7 +90,7 @@ select.chip {
   max-width: 22vw;
 }
 
-.table td:has(> .row-link) {
+.table td.title-cell {
   min-width: 200px;
   max-width: 420px;
 }
@@ -98,6 +98,10 @@ select.chip {
 .table td > .caption {
   display: block;
   overflow-wrap: anywhere;
+}
+
+.delivery {
+  min-width: 160px;
 }
 
 .delivery .field-error {
@@ -118,11 +122,6 @@ select.chip {
 
 .table .actions > form {
   display: inline-block;
-}
-
-.table .actions > .row {
-  flex-wrap: nowrap;
-  justify-content: flex-end;
 }
 
 .table tr:has(.row-link):hover {
@@ -184,5 +183,18 @@ select.chip {
   .table th,
   .table td {
     padding-inline: 7px;
+  }
+
+  .table .icon-tile {
+    width: 32px;
+    height: 32px;
+    font-size: 0.875rem;
+  }
+}
+
+/* The table scrolls sideways instead. */
+@media (max-width: 640px) {
+  .table td {
+    max-width: 50vw;
   }
 }

@@ -5,6 +5,7 @@
   border-radius: 20px;
   color: var(--color-text);
   box-shadow: var(--shadow-overlay);
+  font-size: 0.9375rem;
   text-align: left;
   white-space: normal;
 }
@@ -43,14 +44,13 @@
 
 .toasts {
   position: fixed;
-  top: 16px;
-  left: 50%;
+  right: 16px;
+  bottom: 16px;
   z-index: 20;
   display: grid;
   gap: 8px;
   width: max-content;
   max-width: min(520px, 100vw - 32px);
-  transform: translateX(-50%);
   pointer-events: none;
 }
 

@@ -20,6 +20,12 @@
   font-weight: 600;
 }
 
+.overdue-label {
+  display: block;
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+
 .report-summary {
   flex-direction: row;
   align-items: center;
@@ -225,9 +231,31 @@
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 
+  /* One column, with the assignment directly below the details. */
+  .work-order-columns > .stack {
+    display: contents;
+  }
+
+  .work-order-columns
+    > .stack
+    > .card:is([aria-label='Details'], :has(.inline-form)) {
+    order: -1;
+  }
+
   .report-aside {
     position: static;
     order: -1;
     max-height: none;
+  }
+}
+
+@media (max-width: 640px) {
+  .report-summary {
+    flex-direction: column;
+    gap: 16px;
+  }
+
+  .report-summary .facts {
+    width: 100%;
   }
 }

@@ -12,6 +12,7 @@
             <h1>{{ self.title() }}</h1>
             <p class="muted">{% block subtitle %}{% endblock %}</p>
           </div>
+          {% block filters %}{% endblock %}
           <div class="row">{% block actions %}{% endblock %}</div>
         </header>
       {% endblock %}

@@ -35,7 +35,7 @@
           <p class="caption">{{ user.role|capitalize }}</p>
         </div>
       </div>
-      {{ link("password", "Change password", "key", "console.auth.change_password") }}
+      {{ link("password", "Change password", "lock-closed", "console.auth.change_password") }}
       {% call forms.form(url_for("console.auth.sign_out"), class="", attributes={"data-public": ""}) %}
         <button class="sidebar-link" type="submit">{{ ui.icon("log-out") }}Sign out</button>
       {% endcall %}

@@ -101,12 +101,8 @@
 }
 
 .question-text {
-  display: -webkit-box;
   padding-top: 1px;
-  overflow: hidden;
   font-weight: 500;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
 }
 
 .question-form {

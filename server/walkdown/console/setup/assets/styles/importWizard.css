@@ -140,6 +140,10 @@ form:not([aria-busy='true']) .when-busy {
   flex-basis: 260px;
 }
 
+.import-summary > .row {
+  margin-left: auto;
+}
+
 .table td.question-cell {
   width: 55%;
   max-width: none;
@@ -149,4 +153,15 @@ form:not([aria-busy='true']) .when-busy {
   width: 64px;
   color: var(--color-text-secondary);
   font-variant-numeric: tabular-nums;
+}
+
+@media (max-width: 640px) {
+  .column-match {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 6px;
+  }
+
+  .column-match-heading {
+    display: none;
+  }
 }

@@ -11,16 +11,8 @@
   max-width: 420px;
 }
 
-.name-cell .caption,
-.table td.text-cell > .caption {
-  display: -webkit-box;
-  overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
-}
-
 .text-cell {
-  min-width: 132px;
+  min-width: 116px;
   overflow-wrap: anywhere;
 }
 

@@ -53,7 +53,7 @@
       {{ picture }}
       <div class="grow">
         <a class="row-link" href="{{ href }}">{{ name }}</a>
-        {% if caption %}<p class="caption">{{ caption }}</p>{% endif %}
+        {% if caption %}<p class="caption line-clamp">{{ caption }}</p>{% endif %}
       </div>
     </div>
   </td>
@@ -68,7 +68,7 @@
 {%- endmacro %}
 
 {% macro optional_cell(text, placeholder) -%}
-  <td class="text-cell{{ ' muted' if not text }}">{{ text or placeholder }}</td>
+  <td class="text-cell{{ ' muted' if not text }}"><div class="line-clamp">{{ text or placeholder }}</div></td>
 {%- endmacro %}
 
 {# `effect` says what deactivation does. `toggle_url` applies the opposite of `is_active`. #}

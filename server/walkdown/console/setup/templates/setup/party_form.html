@@ -24,7 +24,7 @@
           {{ forms.field(form.notify_on_inspection) }}
           {{ forms.field(form.notify_on_work_order) }}
         </fieldset>
-        {{ forms.field(form.account_id, "Choose one account, or leave this empty for all of them.", data_empty_label="All accounts") }}
+        {{ forms.field(form.account_id, "Choose an account to send notices about that one only.", data_empty_label="All accounts") }}
         {{ forms.footer("Save party", build_return_url(".list_parties")) }}
       {% endcall %}
     {% endcall %}

@@ -19,14 +19,14 @@
   {% endset %}
   {% call(party) setup.record_list(page, query, "Interested parties", ["Party", "Told about", "Status", ""], "Search name or address", empty_state) %}
     {{ setup.name_cell(
-      setup.record_icon("chatbubble-ellipses" if party.channel == "sms" else "mail", party.active),
+      setup.record_icon("chatbubble" if party.channel == "sms" else "mail", party.active),
       party.name,
       url_for(".edit_party", party_id=party.id),
       party.address,
     ) }}
     <td class="text-cell">
       {{ ["inspections" if party.notify_on_inspection, "work orders" if party.notify_on_work_order]|select|join(" and ")|capitalize }}
-      <span class="caption">{{ party.account.name if party.account else "All accounts" }}</span>
+      <span class="caption">{{ party.account.name|truncate(80) if party.account else "All accounts" }}</span>
     </td>
     <td>{{ setup.status_tag(party.active) }}</td>
     <td class="actions">{{ forms.post_button(url_for(".send_test", party_id=party.id), "Send test", icon_name="paper-plane", small=True) }}</td>

@@ -15,7 +15,7 @@
       {% call ui.banner("primary") %}
         Other browsers are signed out. Your phone asks for the new password at its next sync, and keeps its work.
       {% endcall %}
+      {{ forms.footer("Change password", url_for("console.dashboard.show_dashboard")) }}
     {% endcall %}
-    {{ forms.footer("Change password", url_for("console.dashboard.show_dashboard")) }}
   {% endcall %}
 {% endblock %}

@@ -8,14 +8,14 @@
 {% block title %}Dashboard{% endblock %}
 {% block subtitle %}{{ tenant.name }}{% endblock %}
 
-{% block actions %}
-  <span class="tag tag-neutral live-status" id="live-status" aria-live="polite">Connecting</span>
+{% block filters %}
   {% call lists.filter_bar() %}
+    <span class="tag tone-neutral live-status" id="live-status" aria-live="polite">Connecting</span>
     {{ lists.account_filter(account) }}
     {{ records.period_filter(period_choice) }}
   {% endcall %}
-  {{ records.new_work_order_button(account) }}
 {% endblock %}
+{% block actions %}{{ records.new_work_order_button(account) }}{% endblock %}
 
 {% block content %}
   <div class="stack" id="dashboard-panels" data-url="{{ build_list_url('.show_panels') }}">

@@ -81,7 +81,7 @@
           {% for row in dashboard.most_failed_questions %}
             <li>
               <div class="grow">
-                <a class="row-link" href="{{ build_list_url(inspections_endpoint, period=period_choice.key, template=row.template_id, question=row.question_id) }}">{{ row.question_text|truncate(70) }}</a>
+                <a class="row-link line-clamp" href="{{ build_list_url(inspections_endpoint, period=period_choice.key, template=row.template_id, question=row.question_id) }}">{{ row.question_text }}</a>
                 <p class="caption truncate">{{ row.template_name }}</p>
               </div>
               {{ ui.tag(row.failed_count|number ~ " of " ~ row.answer_count|number, "error") }}

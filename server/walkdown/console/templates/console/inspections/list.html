@@ -36,7 +36,7 @@
       {% call lists.table(["Inspection", "Inspector", "Completed", "Failed answers", "Score"], "Inspections") %}
         {% for inspection in page.items %}
           <tr>
-            <td>
+            <td class="title-cell">
               <a class="row-link" href="{{ records.inspection_url(inspection.id) }}">{{ inspection.template.name }}</a>
               <span class="caption">{{ inspection.account.name|truncate(80) }}</span>
             </td>

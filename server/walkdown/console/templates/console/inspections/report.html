@@ -52,8 +52,8 @@
             {% for item in failed_items %}
               <li>
                 <div class="grow">
-                  <a class="row-link" href="#question-{{ item.number }}">{{ item.question.text|truncate(90) }}</a>
-                  <p class="caption">Question {{ item.number }} · {{ item.answer_text }}</p>
+                  <a class="row-link line-clamp" href="#question-{{ item.number }}">{{ item.question.text }}</a>
+                  <p class="caption">Question {{ item.number }} · Answered {{ item.answer_text|truncate(60) }}</p>
                 </div>
               </li>
             {% endfor %}

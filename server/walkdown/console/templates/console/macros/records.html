@@ -38,13 +38,13 @@
 
 {% macro due_date(work_order, today) -%}
   {% if not work_order.due_date %}
-    <span class="muted nowrap">No date</span>
+    <span class="muted">No date</span>
   {% elif work_order.status == "completed" or work_order.due_date > today %}
     {{ work_order.due_date|day }}
   {% elif work_order.due_date == today %}
     <span class="text-warning">Due today</span>
   {% else %}
-    <span class="text-error">{{ work_order.due_date|day }} · overdue</span>
+    <span class="text-error">{{ work_order.due_date|day }} <span class="overdue-label">Overdue</span></span>
   {% endif %}
 {%- endmacro %}
 
@@ -62,9 +62,11 @@
   {% set empty_options = [("", empty_label)] if empty_label else [] %}
   {{ lists.select_filter("period", "Period", empty_options + period_labels.items()|list, period_choice.key if period_choice) }}
   {% if period_choice and period_choice.key == "custom" %}
-    <label class="chip date-filter">From <input type="date" name="from" value="{{ period_choice.period.first_day }}"></label>
-    <label class="chip date-filter">To <input type="date" name="to" value="{{ period_choice.period.last_day }}"></label>
-    {{ ui.button("Apply dates", "tonal", small=True) }}
+    <div class="row">
+      <label class="chip date-filter">From <input type="date" name="from" value="{{ period_choice.period.first_day }}"></label>
+      <label class="chip date-filter">To <input type="date" name="to" value="{{ period_choice.period.last_day }}"></label>
+      {{ ui.button("Apply dates", "tonal", small=True) }}
+    </div>
   {% endif %}
 {%- endmacro %}
 

@@ -24,12 +24,8 @@
   {% endif %}
 {%- endmacro %}
 
-{% macro icon_button(icon_name, label, href=None, type="button", attributes={}) -%}
-  {% if href %}
-    <a class="icon-button" href="{{ href }}" aria-label="{{ label }}" title="{{ label }}"{{ attributes|xmlattr }}>{{ icon(icon_name) }}</a>
-  {% else %}
-    <button class="icon-button" type="{{ type }}" aria-label="{{ label }}" title="{{ label }}"{{ attributes|xmlattr }}>{{ icon(icon_name) }}</button>
-  {% endif %}
+{% macro icon_button(icon_name, label, type="button", attributes={}) -%}
+  <button class="icon-button" type="{{ type }}" aria-label="{{ label }}" title="{{ label }}"{{ attributes|xmlattr }}>{{ icon(icon_name) }}</button>
 {%- endmacro %}
 
 {% macro back_link(href, label) -%}
@@ -37,7 +33,7 @@
 {%- endmacro %}
 
 {% macro tag(label, tone="neutral", icon_name=None) -%}
-  <span class="tag tag-{{ tone }}">{{ icon(icon_name) if icon_name }}{{ label }}</span>
+  <span class="tag tone-{{ tone }}">{{ icon(icon_name) if icon_name }}{{ label }}</span>
 {%- endmacro %}
 
 {% macro icon_tile(icon_name, tone="primary") -%}

@@ -6,7 +6,7 @@
 {% set section = "notices" %}
 
 {% block title %}Notices{% endblock %}
-{% block subtitle %}Emails and text messages to interested parties{% endblock %}
+{% block subtitle %}Emails and SMS messages to interested parties{% endblock %}
 
 {% block content %}
   {% if counts["all"] or search_text %}
@@ -22,7 +22,7 @@
       {% call lists.table(["To", "About", "Delivery", ""], "Notices") %}
         {% for notice in page.items %}
           <tr>
-            <td>
+            <td class="title-cell">
               <div class="row-between">
                 {{ ui.icon_tile("mail" if notice.channel == "email" else "chatbubble") }}
                 <div class="grow">
@@ -33,11 +33,11 @@
             </td>
             <td>
               {% if notice.inspection %}
-                <a class="text-link" href="{{ records.inspection_url(notice.inspection_id) }}">{{ notice.inspection.template.name }}</a>
+                <a class="text-link line-clamp" href="{{ records.inspection_url(notice.inspection_id) }}">{{ notice.inspection.template.name }}</a>
               {% else %}
-                <a class="text-link" href="{{ records.work_order_url(notice.work_order_id) }}">{{ notice.work_order.display_number }} {{ notice.work_order.title }}</a>
+                <a class="text-link line-clamp" href="{{ records.work_order_url(notice.work_order_id) }}">{{ notice.work_order.display_number }} {{ notice.work_order.title }}</a>
               {% endif %}
-              <span class="caption">{{ (notice.inspection or notice.work_order).account.name|truncate(80) }} · <span class="nowrap">{{ notice.completed_at|day }}</span></span>
+              <span class="caption">{{ (notice.inspection or notice.work_order).account.name|truncate(80) }} <span class="nowrap">· {{ notice.completed_at|day }}</span></span>
             </td>
             <td class="delivery">
               <div class="row">
@@ -69,7 +69,7 @@
     {% elif counts["all"] %}
       {{ ui.empty_state("checkmark-done", {"failed": "No notice has failed", "pending": "No notice is waiting", "sent": "No notice has been sent"}[status], "Choose All to see every notice.") }}
     {% else %}
-      {% call ui.empty_state("notifications", "No notices yet", "Interested parties get an email or a text message when an inspection or a work order is completed. Each one is listed here.") %}
+      {% call ui.empty_state("notifications", "No notices yet", "Interested parties get an email or an SMS when an inspection or a work order is completed. Each one is listed here.") %}
         {{ ui.button("Set up interested parties", "tonal", href=url_for("console.setup.parties.list_parties")) if user.role == "admin" }}
       {% endcall %}
     {% endif %}

@@ -27,7 +27,7 @@
               {% else %}
                 <span class="strong">{{ occurrence.template.name }}</span>
               {% endif %}
-              <span class="caption">{{ occurrence.account.name }}</span>
+              <span class="caption">{{ occurrence.account.name|truncate(80) }}</span>
             </td>
             <td><div class="line-clamp">{{ records.assignee_name(resource, group) }}</div></td>
             <td class="nowrap">{{ occurrence.due_date|day }}</td>

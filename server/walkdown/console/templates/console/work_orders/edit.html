@@ -21,7 +21,7 @@
     {{ form.base_version }}
     {% call ui.card() %}
       {% if answer %}
-        {% call ui.banner("primary", "Linked to " ~ answer.inspection.template.name) %}{% endcall %}
+        {% call ui.banner("primary") %}Linked to question {{ answer.position + 1 }} of {{ answer.inspection.template.name }}{% endcall %}
       {% endif %}
       {{ forms.field(form.title, autofocus=not work_order, autocomplete="off") }}
       {{ forms.field(form.description, rows=4) }}
@@ -31,7 +31,7 @@
         {{ forms.field(form.due_date) }}
         {{ forms.field(form.assignee) }}
       </div>
+      {{ forms.footer("Save changes" if work_order else "Create work order", back_url) }}
     {% endcall %}
-    {{ forms.footer("Save changes" if work_order else "Create work order", back_url) }}
   {% endcall %}
 {% endblock %}

@@ -30,14 +30,14 @@
       {% call lists.table(["Work order", "Priority", "Status", "Assigned to", "Closed" if view == "closed" else "Due"], "Work orders") %}
         {% for work_order in page.items %}
           <tr>
-            <td>
+            <td class="title-cell">
               <a class="row-link" href="{{ records.work_order_url(work_order.id) }}">{{ work_order.title }}</a>
               <span class="caption">{{ work_order.display_number }} · {{ work_order.account.name|truncate(80) }}</span>
             </td>
             <td>{{ records.priority_tag(work_order.priority) }}</td>
             <td>{{ records.status_tag(work_order.status) }}</td>
-            <td>{{ records.assignee_name(work_order.assignee_resource, work_order.assignee_group) }}</td>
-            <td>{{ work_order.completed_at|day if view == "closed" else records.due_date(work_order, tenant.today) }}</td>
+            <td><div class="line-clamp">{{ records.assignee_name(work_order.assignee_resource, work_order.assignee_group) }}</div></td>
+            <td class="nowrap">{{ work_order.completed_at|day if view == "closed" else records.due_date(work_order, tenant.today) }}</td>
           </tr>
         {% endfor %}
       {% endcall %}
@@ -52,7 +52,7 @@
     {% elif is_filtered %}
       {{ lists.no_match(url_for(".list_work_orders", view=view)) }}
     {% else %}
-      {{ ui.empty_state("build", "No work orders yet", "Choose New work order to send a job to your team's phones. Orders raised in the app appear here too.") }}
+      {{ ui.empty_state("build", "No work orders yet", "Choose New work order to send a job to your team’s phones. Orders raised in the app appear here too.") }}
     {% endif %}
   {% endcall %}
 {% endblock %}

@@ -14,7 +14,7 @@
   {% if is_closed %}
     {{ ui.button("Reopen", "secondary", "arrow-undo", type="button", attributes={"data-open-dialog": "reopen"}) }}
     {% call forms.confirm_dialog("reopen", "Reopen " ~ work_order.display_number ~ "?", url_for(".reopen_work_order", work_order_id=work_order.id), "Reopen work order", "primary") %}
-      It returns to your team's phones as open. Its resolution stays in the history.
+      It returns to your team’s phones as open. Its resolution stays in the history.
       <input type="hidden" name="base_version" value="{{ work_order.version }}">
     {% endcall %}
   {% else %}
@@ -23,7 +23,7 @@
 {% endblock %}
 
 {% block content %}
-  <div class="columns">
+  <div class="columns work-order-columns">
     <div class="stack">
       {% include "console/work_orders/details.html" %}
 

@@ -13,7 +13,7 @@ export const renderIcon = name =>
   </svg>`;
 
 export const renderTag = (label, tone = 'neutral', iconName) =>
-  html`<span class="tag tag-${tone}"
+  html`<span class="tag tone-${tone}"
     >${iconName && renderIcon(iconName)}${label}</span
   >`;
 

@@ -48,7 +48,7 @@ const renderSummary = (editor, question, questionTypes) => {
     @click=${() => editor.openQuestion(question)}
   >
     <span class="grow">
-      <span class="question-text ${question.text ? '' : 'muted'}"
+      <span class="question-text line-clamp ${question.text ? '' : 'muted'}"
         >${question.text || 'Empty question'}</span
       >
       ${
