@@ -7,16 +7,10 @@ import {
   signInToConsole,
   submitForm,
 } from './consolePage';
+import { buildLongText, buildLongWord } from './longText';
 import { uploadInspection } from './uploadInspection';
 
 // Each function here opens review pages in turn and awaits `onPage(name)` at each one.
-
-const buildLongText = length =>
-  'Überprüfung of the north-east mezzanine sprinkler риск valve '
-    .repeat(100)
-    .slice(0, length);
-
-const buildLongWord = length => 'W'.repeat(length);
 
 const visitPaths = async (page, site, onPage, pathsByName) => {
   for (const [name, path] of Object.entries(pathsByName)) {
@@ -158,7 +152,7 @@ const visitWorkOrderForms = async (page, onPage) => {
 };
 
 const visitLongestTextPages = async (page, onPage) => {
-  const choice = buildLongText(119).trim();
+  const choice = buildLongText(120);
   const questions = [
     { text: buildLongText(1000), type: 'yesNo' },
     {

@@ -1,5 +1,6 @@
 import { createDemoSite } from '../../dev/testing/testSite';
 import { signInToConsole } from '../console/consolePage';
+import { buildLongText, buildLongWord } from '../console/longText';
 import {
   EDITOR_STATES,
   EMPTY_SITE_STATES,
@@ -10,10 +11,6 @@ import {
 import { EMPTY_SITE, signInAsAdmin } from '../console/setup/setupSteps';
 import { captureConsolePage } from '../support/capture';
 import { test } from '../support/fixtures';
-
-const buildText = length =>
-  ''.padEnd(length - 1, 'Consolidated regional maintenance headquarters ') +
-  '.';
 
 const captureStates = (page, site, states, nameSuffix = '') =>
   visitStates(page, site, states, name =>
@@ -47,16 +44,21 @@ test('set-up of the demo site', async ({ page }) => {
 });
 
 test('set-up with the longest text', async ({ page }) => {
-  const name = buildText(120);
-  const choices = [name, 'W'.repeat(120)];
+  const name = buildLongText(120);
+  const choices = [name, buildLongWord(120)];
   const questions = [
-    { text: buildText(1000), type: 'choice', choices, failedChoices: [name] },
+    {
+      text: buildLongText(1000),
+      type: 'choice',
+      choices,
+      failedChoices: [name],
+    },
   ];
   const site = await signInAsAdmin(page, {
     name,
     groups: [{ name }],
     users: [{ username: 'admin', name, role: 'admin', groupName: name }],
-    accounts: [{ name, code: 'W'.repeat(50), address: buildText(300) }],
+    accounts: [{ name, code: buildLongWord(50), address: buildLongText(300) }],
     parties: [
       { name, channel: 'email', address: `${'w'.repeat(64)}@example.org` },
     ],

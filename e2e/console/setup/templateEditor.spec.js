@@ -163,7 +163,7 @@ test('Undo restores deletions, latest first', async ({ page }) => {
   ]);
 });
 
-test('publishing an invalid template focuses its first problem', async ({
+test('publishing an invalid template focuses its first error', async ({
   page,
 }) => {
   await openQuestion(page, 'Panel normal?');

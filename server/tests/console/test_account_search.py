@@ -39,8 +39,13 @@ def test_exact_code_comes_first(supervisor_client):
     assert search_names(supervisor_client, q="12") == ["Zoo", "Annex"]
 
 
-def test_deactivated_account_is_offered_only_to_filters(supervisor_client):
+def test_deactivated_account_is_not_offered_to_forms(supervisor_client):
     create_account("Old Annex", active=False)
 
     assert search_names(supervisor_client) == []
+
+
+def test_deactivated_account_is_offered_to_filters(supervisor_client):
+    create_account("Old Annex", active=False)
+
     assert search_names(supervisor_client, scope="all") == ["Old Annex"]

@@ -26,7 +26,7 @@ def build_outline(*lines):
         ("Photo.", "photo"),
     ],
 )
-def test_answer_type_spelling_is_understood(text, expected_type):
+def test_answer_type_spelling_is_parsed(text, expected_type):
     assert parse_question("Question,Type", f"Doors,{text}")["type"] == expected_type
 
 
@@ -35,7 +35,7 @@ def test_choices_imply_a_choice_question():
 
 
 @pytest.mark.parametrize("text", ["Good|Worn", "Good; Worn", '"Good, Worn"'])
-def test_choice_separator_is_understood(text):
+def test_choice_separator_is_parsed(text):
     assert parse_question("Question,Choices", f"Doors,{text}")["choices"] == ["Good", "Worn"]
 
 
@@ -55,7 +55,7 @@ def test_single_column_keeps_its_punctuation():
     assert build_outline("Question", *lines) == {"General": lines}
 
 
-def test_rows_of_one_section_are_gathered():
+def test_rows_of_one_section_are_grouped():
     outline = build_outline("Section,Question", "Exits,Signs", "Roof,Gutters", "EXITS,Doors")
 
     assert outline == {"Exits": ["Signs", "Doors"], "Roof": ["Gutters"]}

@@ -27,6 +27,13 @@ def submit_new_form(client, account, **overrides):
     return client.post(NEW_PATH, data={**form, **overrides})
 
 
+def create_from_first_answer(client, inspection):
+    path = f"{NEW_PATH}?answer={inspection.answers[0].id}"
+    client.post(path, data=read_form(client.get(path)))
+    [work_order] = list_records(WorkOrder)
+    return work_order
+
+
 def open_form(client, work_order, action):
     return read_form(client.get(f"/console/work-orders/{work_order.id}/{action}"))
 
@@ -83,14 +90,19 @@ def test_line_break_counts_as_one_character(supervisor_client, account):
     assert len(list_records(WorkOrder)[0].description) == 4999
 
 
-def test_work_order_from_a_failed_answer_is_linked_and_keeps_the_question(supervisor_client):
-    inspection = create_inspection(create_template([build_question(text="x" * 249)]), [False])
-    path = f"{NEW_PATH}?answer={inspection.answers[0].id}"
+def test_work_order_from_a_failed_answer_is_linked_to_its_inspection(supervisor_client):
+    inspection = create_inspection(values=[False])
 
-    supervisor_client.post(path, data=read_form(supervisor_client.get(path)))
+    work_order = create_from_first_answer(supervisor_client, inspection)
 
-    [work_order] = list_records(WorkOrder)
     assert work_order.source_inspection_id == inspection.id
+
+
+def test_work_order_from_a_long_question_keeps_the_whole_text(supervisor_client):
+    inspection = create_inspection(create_template([build_question(text="x" * 249)]), [False])
+
+    work_order = create_from_first_answer(supervisor_client, inspection)
+
     assert (work_order.title, work_order.description) == ("x" * 120, "x" * 249)
 
 

@@ -8,7 +8,7 @@ from flask.typing import ResponseReturnValue
 from walkdown.console.access import get_user
 from walkdown.console.fields import render_form
 from walkdown.console.request_arguments import get_record_argument
-from walkdown.console.review.photos import store_uploaded_photos
+from walkdown.console.review.photo_uploads import store_uploaded_photos
 from walkdown.console.review.work_order_forms import CloseForm, VersionedForm, WorkOrderForm
 from walkdown.console.review.work_order_page import get_assignee, redirect_to_work_order
 from walkdown.domain.enums import WorkOrderStatus
@@ -101,9 +101,9 @@ def _render_stale_form(
     template_name: str, form: VersionedForm, work_order: WorkOrder
 ) -> ResponseReturnValue:
     """Show what changed since the form was opened. Submitting it again then applies it."""
-    missed_history = list_history(work_order, after_version=form.data["base_version"])
+    concurrent_history = list_history(work_order, after_version=form.data["base_version"])
     form.base_version.raw_data = [str(work_order.version)]
     html = render_template(
-        template_name, form=form, work_order=work_order, missed_history=missed_history
+        template_name, form=form, work_order=work_order, concurrent_history=concurrent_history
     )
     return html, 409

@@ -8,7 +8,7 @@ from flask.typing import ResponseReturnValue
 from walkdown.console.access import get_user
 from walkdown.console.fields import Assignee, render_form
 from walkdown.console.fields.assignees import UNKNOWN_ASSIGNEE_MESSAGE
-from walkdown.console.review.photos import store_uploaded_photos
+from walkdown.console.review.photo_uploads import store_uploaded_photos
 from walkdown.console.review.work_order_forms import AssignForm, CommentForm, VersionedForm
 from walkdown.errors import StaleWorkOrderError, ValidationFailedError
 from walkdown.models import WorkOrder

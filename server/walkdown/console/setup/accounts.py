@@ -5,10 +5,11 @@ from flask.typing import ResponseReturnValue
 
 from walkdown.console.fields import TextField, limit_length, render_form, require_value
 from walkdown.console.last_list import build_return_url, remember_list_url
-from walkdown.console.setup.fields import GroupField, catch_field_errors
+from walkdown.console.setup.fields import NAME_VALIDATORS, GroupField, catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
+from walkdown.console.setup.messages import flash_status_change
 from walkdown.console.setup.record_form import RecordForm
-from walkdown.domain.limits import MAX_ACCOUNT_CODE_LENGTH, MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
+from walkdown.domain.limits import MAX_ACCOUNT_CODE_LENGTH, MAX_ADDRESS_LENGTH
 from walkdown.models import Account
 from walkdown.services.records import get_record
 from walkdown.services.setup import lists
@@ -18,7 +19,7 @@ blueprint = Blueprint("accounts", __name__, url_prefix="/accounts")
 
 
 class AccountForm(RecordForm):
-    name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
+    name = TextField("Name", NAME_VALIDATORS)
     code = TextField(
         "Code", [require_value("Enter a code."), limit_length(MAX_ACCOUNT_CODE_LENGTH)]
     )
@@ -56,5 +57,5 @@ def edit_account(account_id: UUID | None = None) -> ResponseReturnValue:
 def change_status(account_id: UUID, active: bool) -> ResponseReturnValue:
     account = get_record(Account, account_id)
     set_account_active(account, active)
-    flash(f"{'Reactivated' if active else 'Deactivated'} {account.name}.")
+    flash_status_change(account.name, active)
     return redirect(build_return_url(".list_accounts"))

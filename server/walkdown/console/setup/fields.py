@@ -7,11 +7,13 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from wtforms import SelectField
 
-from walkdown.console.fields import ConsoleForm
+from walkdown.console.fields import ConsoleForm, limit_length, require_value
+from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.errors import ValidationFailedError
 from walkdown.extensions import db
 from walkdown.services.choices import list_assignable_groups
 
+NAME_VALIDATORS = [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)]
 INVALID_EMAIL_MESSAGE = "Enter an email address, such as name@example.com."
 
 

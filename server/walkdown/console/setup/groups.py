@@ -3,10 +3,10 @@ from uuid import UUID
 from flask import Blueprint, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
-from walkdown.console.fields import TextField, limit_length, render_form, require_value
-from walkdown.console.setup.fields import catch_field_errors
+from walkdown.console.fields import TextField, render_form
+from walkdown.console.setup.fields import NAME_VALIDATORS, catch_field_errors
+from walkdown.console.setup.messages import flash_status_change
 from walkdown.console.setup.record_form import RecordForm
-from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import Group
 from walkdown.services.records import get_record
 from walkdown.services.setup.groups import (
@@ -20,7 +20,7 @@ blueprint = Blueprint("groups", __name__, url_prefix="/groups")
 
 
 class GroupForm(RecordForm):
-    name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
+    name = TextField("Name", NAME_VALIDATORS)
 
 
 @blueprint.get("")
@@ -47,5 +47,5 @@ def edit_group(group_id: UUID | None = None) -> ResponseReturnValue:
 def change_status(group_id: UUID, active: bool) -> ResponseReturnValue:
     group = get_record(Group, group_id)
     set_group_active(group, active)
-    flash(f"{'Reactivated' if active else 'Deactivated'} {group.name}.")
+    flash_status_change(group.name, active)
     return redirect(url_for(".list_groups"))

@@ -6,6 +6,7 @@ from flask.typing import ResponseReturnValue
 from walkdown.console.fields import render_form
 from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.list_query import get_list_query
+from walkdown.console.setup.messages import flash_status_change
 from walkdown.console.setup.party_form import PartyForm
 from walkdown.models import InterestedParty
 from walkdown.services.notices.delivery import NoticeDeliveryError, send_test_message
@@ -53,5 +54,5 @@ def send_test(party_id: UUID) -> ResponseReturnValue:
 def change_status(party_id: UUID, active: bool) -> ResponseReturnValue:
     party = get_record(InterestedParty, party_id)
     set_party_active(party, active)
-    flash(f"{'Reactivated' if active else 'Deactivated'} {party.name}.")
+    flash_status_change(party.name, active)
     return redirect(build_return_url(".list_parties"))

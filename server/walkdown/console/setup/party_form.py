@@ -5,13 +5,10 @@ from wtforms import BooleanField, Field, RadioField, ValidationError
 from walkdown.console.fields import (
     AccountField,
     TextField,
-    limit_length,
-    require_value,
 )
-from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_address
+from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, NAME_VALIDATORS, is_email_address
 from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.enums import NoticeChannel
-from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.models import InterestedParty
 from walkdown.services.setup.interested_parties import PartyValues
 
@@ -23,7 +20,7 @@ PHONE_NUMBER_PATTERN = re.compile(r"[+(]{0,2}([0-9][ ()./-]{0,3}){7,15}")
 
 
 class PartyForm(RecordForm):
-    name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
+    name = TextField("Name", NAME_VALIDATORS)
     channel = RadioField(
         "Send by", choices=CHANNEL_LABELS, coerce=NoticeChannel, default=NoticeChannel.EMAIL
     )

@@ -8,6 +8,7 @@ from walkdown.console.fields import PASSWORD_HINT, render_form
 from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.fields import catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
+from walkdown.console.setup.messages import flash_status_change
 from walkdown.console.setup.person_form import ROLE_LABELS, PersonForm
 from walkdown.domain.enums import Role
 from walkdown.errors import ValidationFailedError
@@ -59,5 +60,5 @@ def change_status(resource_id: UUID, active: bool) -> ResponseReturnValue:
     except ValidationFailedError as error:
         flash(error.message, "error")
     else:
-        flash(f"{'Reactivated' if active else 'Deactivated'} {resource.name}.")
+        flash_status_change(resource.name, active)
     return redirect(build_return_url(".list_people"))

@@ -7,10 +7,10 @@ from walkdown.console.fields import (
     limit_length,
     require_value,
 )
-from walkdown.console.setup.fields import GroupField
+from walkdown.console.setup.fields import NAME_VALIDATORS, GroupField
 from walkdown.console.setup.record_form import RecordForm
 from walkdown.domain.enums import Role
-from walkdown.domain.limits import MAX_NAME_LENGTH, MAX_USERNAME_LENGTH
+from walkdown.domain.limits import MAX_USERNAME_LENGTH
 from walkdown.models import Resource, User
 from walkdown.services.setup.people import LoginValues, PersonValues
 
@@ -32,7 +32,7 @@ def skip_unchanged_password(form: "PersonForm", field: Field) -> None:
 
 
 class PersonForm(RecordForm):
-    name = TextField("Name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)])
+    name = TextField("Name", NAME_VALIDATORS)
     group_id = GroupField("Group")
     has_login = BooleanField("Can sign in")
     username = TextField(

@@ -32,13 +32,13 @@ class RecordForm(ConsoleForm):
 
     def __init__(self, record: object | None, **data: Any) -> None:
         super().__init__(obj=record, **data)
-        self.missed_changes: dict[str, str] = {}
+        self.concurrent_changes: dict[str, str] = {}
         if record is not None and not self.is_submitted():
             self._reset_base_values()
 
     def validate(self, extra_validators: object = None) -> bool:
-        self._merge_missed_changes()
-        if self.missed_changes:
+        self._merge_concurrent_changes()
+        if self.concurrent_changes:
             self._reset_base_values()
             self.form_errors.append(STALE_FORM_MESSAGE)
             return False
@@ -55,8 +55,8 @@ class RecordForm(ConsoleForm):
             }
         )
 
-    def _merge_missed_changes(self) -> None:
-        """Fill `missed_changes` by label, and give unedited fields their newly stored value."""
+    def _merge_concurrent_changes(self) -> None:
+        """Fill `concurrent_changes` by label, and give unedited fields their newly stored value."""
         base_values = dict(parse_qsl(self.base_values.data or "", keep_blank_values=True))
         for field in self._list_record_fields():
             stored_value = _serialize_value(field.object_data)
@@ -67,7 +67,7 @@ class RecordForm(ConsoleForm):
             # A field renders `raw_data` in preference to `data`.
             field.raw_data = None
             field.process(None, field.object_data)
-            self.missed_changes[str(field.label.text)] = _describe_value(field)
+            self.concurrent_changes[str(field.label.text)] = _describe_value(field)
             if submitted_value != base_value:
                 field.process(request.form, field.object_data)
 

@@ -10,6 +10,7 @@ from walkdown.console.fields import render_form
 from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.fields import catch_field_errors
 from walkdown.console.setup.list_query import get_list_query
+from walkdown.console.setup.messages import flash_status_change
 from walkdown.console.setup.recurrence_text import describe_recurrence
 from walkdown.console.setup.schedule_form import RecurrenceForm, ScheduleForm
 from walkdown.domain.formatting import format_day
@@ -93,5 +94,5 @@ def list_accounts_to_add() -> ResponseReturnValue:
 @blueprint.post("/<uuid:schedule_id>/deactivate", defaults={"active": False})
 def change_status(schedule_id: UUID, active: bool) -> ResponseReturnValue:
     set_schedule_active(get_record(Schedule, schedule_id), active)
-    flash(f"{'Reactivated' if active else 'Deactivated'} the schedule.")
+    flash_status_change("the schedule", active)
     return redirect(build_return_url(".list_schedules"))

@@ -5,10 +5,9 @@ from wtforms.fields.choices import SelectChoice
 from wtforms.validators import URL, Optional, Regexp
 
 from walkdown.console.access import get_tenant
-from walkdown.console.fields import TextField, limit_length, render_form, require_value
-from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, is_email_address
+from walkdown.console.fields import TextField, limit_length, render_form
+from walkdown.console.setup.fields import INVALID_EMAIL_MESSAGE, NAME_VALIDATORS, is_email_address
 from walkdown.console.setup.record_form import RecordForm
-from walkdown.domain.limits import MAX_NAME_LENGTH
 from walkdown.services.setup.site_settings import SiteSettings, save_site_settings
 from walkdown.services.tenants import list_time_zone_names
 
@@ -29,9 +28,7 @@ def list_time_zone_choices() -> list[SelectChoice]:
 
 
 class SettingsForm(RecordForm):
-    name = TextField(
-        "Organisation name", [require_value("Enter a name."), limit_length(MAX_NAME_LENGTH)]
-    )
+    name = TextField("Organisation name", NAME_VALIDATORS)
     time_zone = SelectField("Time zone", choices=list_time_zone_choices)
     support_email = TextField("Support address (optional)")
     survey_url = TextField(

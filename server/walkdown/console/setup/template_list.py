@@ -6,6 +6,7 @@ from flask.typing import ResponseReturnValue
 from walkdown.console.access import get_user
 from walkdown.console.last_list import build_return_url, remember_list_url
 from walkdown.console.setup.list_query import get_list_query
+from walkdown.console.setup.messages import flash_status_change
 from walkdown.models import Template
 from walkdown.services.records import get_record
 from walkdown.services.setup import lists
@@ -35,5 +36,5 @@ def duplicate_template(template_id: UUID) -> ResponseReturnValue:
 def change_status(template_id: UUID, active: bool) -> ResponseReturnValue:
     template = get_record(Template, template_id)
     set_template_active(template, active)
-    flash(f"{'Reactivated' if active else 'Deactivated'} {template.name}.")
+    flash_status_change(template.name, active)
     return redirect(build_return_url(".list_templates"))

@@ -37,7 +37,7 @@ class AccountImportPlan:
 def plan_account_import(
     rows: dict[int, AccountRow], field_keys: Collection[str]
 ) -> AccountImportPlan:
-    """Work out the changes without writing. Fields outside `field_keys` keep their values."""
+    """Compute the changes without writing. Fields outside `field_keys` keep their values."""
     group_ids, new_groups = _resolve_groups(rows.values())
     accounts_by_code = {
         account["code"].lower(): dict(account)

@@ -40,15 +40,15 @@ export class DraftSession {
 
   /** Resolves to the validation errors if the server refuses the content. */
   publish() {
-    return this.submitAndLeave(this.urls.publish);
+    return this.submitAndNavigate(this.urls.publish);
   }
 
   discard() {
-    return this.submitAndLeave(this.urls.discard);
+    return this.submitAndNavigate(this.urls.discard);
   }
 
   saveAsCopy() {
-    return this.submitAndLeave(this.urls.copy);
+    return this.submitAndNavigate(this.urls.copy);
   }
 
   overwriteOtherRevision() {
@@ -58,10 +58,10 @@ export class DraftSession {
   }
 
   loadOtherRevision() {
-    this.leavePage(this.failure.revisionId ? this.urls.edit : this.urls.list);
+    this.navigateTo(this.failure.revisionId ? this.urls.edit : this.urls.list);
   }
 
-  leavePage(url) {
+  navigateTo(url) {
     this.savedEditCount = this.editCount;
     window.location.assign(url);
   }
@@ -89,7 +89,7 @@ export class DraftSession {
       this.revisionId = body.revisionId;
       this.savedEditCount = editCount;
       this.hasDraft = true;
-      // A new template has its own address from its first save.
+      // A new template has its own URL from its first save.
       window.history.replaceState(null, '', this.urls.edit);
     } else if (this.failure.kind !== 'refused') {
       this.restartSaveTimer(RETRY_DELAY_MS);
@@ -97,13 +97,13 @@ export class DraftSession {
     this.onChange();
   }
 
-  async submitAndLeave(url) {
+  async submitAndNavigate(url) {
     this.isBusy = true;
     this.onChange();
     const body = await this.enqueueTask(async () => {
       const responseBody = await this.postContent(url);
       if (responseBody?.nextUrl) {
-        this.leavePage(responseBody.nextUrl);
+        this.navigateTo(responseBody.nextUrl);
       }
       return responseBody;
     });
@@ -133,10 +133,10 @@ export class DraftSession {
         signal: createRequestTimeout(),
       });
       const body = await response.json();
-      const isAnswered = response.ok || response.status === 422;
+      const hasResult = response.ok || response.status === 422;
       const kind = response.status === 409 ? 'conflict' : 'refused';
-      this.failure = isAnswered ? null : { ...body, kind };
-      return isAnswered ? body : null;
+      this.failure = hasResult ? null : { ...body, kind };
+      return hasResult ? body : null;
     } catch {
       this.failure = { kind: 'connection' };
       return null;

@@ -5,13 +5,8 @@ import {
   findSectionOf,
   serializeQuestion,
 } from './content';
-import {
-  placeQuestion,
-  removeItem,
-  shiftItem,
-  shiftQuestion,
-} from './ordering';
-import { assignErrors, listProblems } from './problems';
+import { moveQuestion, removeItem, shiftItem, shiftQuestion } from './ordering';
+import { assignErrors, listErrors } from './validationErrors';
 
 export const getControlId = (node, controlName) => `${node.key}-${controlName}`;
 
@@ -138,8 +133,8 @@ export class Editor {
     this.focusControl(section, controlName);
   }
 
-  placeQuestion(question, section, nextQuestion) {
-    placeQuestion(this.template, question, section, nextQuestion);
+  moveQuestion(question, section, nextQuestion) {
+    moveQuestion(this.template, question, section, nextQuestion);
     this.onEdit();
   }
 
@@ -179,11 +174,11 @@ export class Editor {
 
   showErrors(errors) {
     assignErrors(this.template, errors);
-    this.focusFirstProblem();
+    this.focusFirstError();
   }
 
-  focusFirstProblem() {
-    const [{ node, fieldName }] = listProblems(this.template);
+  focusFirstError() {
+    const [{ node, fieldName }] = listErrors(this.template);
     if (findSectionOf(this.template, node)) {
       this.openQuestion(node);
     }

@@ -14,7 +14,7 @@ export const shiftItem = (items, item, offset) => {
 };
 
 /** Puts `question` before `nextQuestion`, or at the end of `section` if that is undefined. */
-export const placeQuestion = (template, question, section, nextQuestion) => {
+export const moveQuestion = (template, question, section, nextQuestion) => {
   if (question === nextQuestion) {
     return;
   }
@@ -34,6 +34,6 @@ export const shiftQuestion = (template, question, offset) => {
     template.sections[template.sections.indexOf(section) + offset];
   if (!shiftItem(section.questions, question, offset) && adjacentSection) {
     const nextQuestion = offset > 0 ? adjacentSection.questions[0] : undefined;
-    placeQuestion(template, question, adjacentSection, nextQuestion);
+    moveQuestion(template, question, adjacentSection, nextQuestion);
   }
 };

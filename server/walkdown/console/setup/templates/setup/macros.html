@@ -30,12 +30,12 @@
   {% set fields = caller() %}
   {% call forms.form(guard=True, **kwargs) %}
     {{ form.base_values }}
-    {% if form.missed_changes %}
+    {% if form.concurrent_changes %}
       <div role="alert">
         {% call ui.banner("warning", form.form_errors[0]) %}
           Your input is kept, but not saved yet. Check these new values, then save again.
         {% endcall %}
-        {% for label, text in form.missed_changes.items() %}
+        {% for label, text in form.concurrent_changes.items() %}
           <p class="change">
             <span class="caption">{{ label.removesuffix(" (optional)") }}</span>
             <ins class="prose">{{ text|truncate(500) or "None" }}</ins>
@@ -47,10 +47,10 @@
   {% endcall %}
 {%- endmacro %}
 
-{% macro name_cell(picture, name, href, caption=None) -%}
+{% macro name_cell(icon, name, href, caption=None) -%}
   <td>
     <div class="name-cell">
-      {{ picture }}
+      {{ icon }}
       <div class="grow">
         <a class="row-link" href="{{ href }}">{{ name }}</a>
         {% if caption %}<p class="caption line-clamp">{{ caption }}</p>{% endif %}

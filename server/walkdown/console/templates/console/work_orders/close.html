@@ -22,7 +22,7 @@
       </div>
     {% endcall %}
     {% call ui.card() %}
-      {{ forms.field(form.resolution, rows=5, autofocus=missed_history is undefined, placeholder="What was done?") }}
+      {{ forms.field(form.resolution, rows=5, autofocus=concurrent_history is undefined, placeholder="What was done?") }}
       {{ forms.field(form.photos, hint="A photo is optional, and it saves a second visit to check.", accept="image/jpeg,image/png,image/webp") }}
       {{ forms.footer("Close work order", records.work_order_url(work_order.id)) }}
     {% endcall %}

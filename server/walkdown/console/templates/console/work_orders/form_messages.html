@@ -4,7 +4,7 @@
 {% for message in form.form_errors %}
   {% call ui.banner("error") %}{{ message }}{% endcall %}
 {% endfor %}
-{% if missed_history is defined %}
+{% if concurrent_history is defined %}
   <div class="card" role="alert">
     {% call ui.banner("warning", "This work order changed while you had it open") %}
       {% if form.resolution and work_order.status == "completed" %}
@@ -13,6 +13,6 @@
         Your input is kept, but not saved yet. Check these changes, then save again.
       {% endif %}
     {% endcall %}
-    {{ records.history(missed_history) }}
+    {{ records.history(concurrent_history) }}
   </div>
 {% endif %}

@@ -1,4 +1,4 @@
-/** Pointer reordering. `editor.dropTarget` is `{section, nextQuestion}`, as `placeQuestion` takes. */
+/** Pointer reordering. `editor.dropTarget` is `{section, nextQuestion}`, as `moveQuestion` takes. */
 
 export const startDrag = (editor, question, event) => {
   editor.draggedQuestion = question;
@@ -39,7 +39,7 @@ export const dropQuestion = (editor, event) => {
   if (editor.dropTarget) {
     event.preventDefault();
     const { section, nextQuestion } = editor.dropTarget;
-    editor.placeQuestion(editor.draggedQuestion, section, nextQuestion);
+    editor.moveQuestion(editor.draggedQuestion, section, nextQuestion);
     endDrag(editor);
   }
 };

@@ -1,5 +1,5 @@
 import { html, nothing } from 'lit-html';
-import { listProblems } from '../problems';
+import { listErrors } from '../validationErrors';
 import { formatCount, renderButton, renderIcon, renderTag } from './controls';
 
 const renderBanner = (tone, title, text, actions) =>
@@ -59,15 +59,15 @@ const FAILURE_RENDERERS = {
     ),
 };
 
-const renderProblems = editor => {
-  const problemCount = listProblems(editor.template).length;
-  return problemCount === 0
+const renderErrorSummary = editor => {
+  const errorCount = listErrors(editor.template).length;
+  return errorCount === 0
     ? nothing
     : renderBanner(
         'error',
-        `Fix ${formatCount(problemCount, 'problem')} to publish`,
+        `Fix ${formatCount(errorCount, 'problem')} to publish`,
         nothing,
-        renderBannerButton('Show me', () => editor.focusFirstProblem()),
+        renderBannerButton('Show me', () => editor.focusFirstError()),
       );
 };
 
@@ -133,6 +133,6 @@ export const renderHeader = (editor, session, page) => {
         </button>
       </div>
     </header>
-    ${session.failure ? FAILURE_RENDERERS[session.failure.kind](session) : renderProblems(editor)}
+    ${session.failure ? FAILURE_RENDERERS[session.failure.kind](session) : renderErrorSummary(editor)}
   </div>`;
 };

@@ -1,10 +1,10 @@
 import { html, nothing } from 'lit-html';
 import { listQuestions } from '../content';
-import { listProblems } from '../problems';
+import { listErrors } from '../validationErrors';
 import { formatCount, renderTag } from './controls';
 
 const renderOutlineItem = (editor, section, index) => {
-  const problemCount = listProblems(section).length;
+  const errorCount = listErrors(section).length;
   const showSection = () => {
     document.getElementById(section.key).scrollIntoView();
     editor.focusControl(section, 'title');
@@ -15,8 +15,8 @@ const renderOutlineItem = (editor, section, index) => {
       <span class="caption outline-number">${index + 1}</span>
       <span class="grow truncate">${section.title || 'Untitled section'}</span>
       ${
-        problemCount > 0
-          ? renderTag(`${problemCount} to fix`, 'error')
+        errorCount > 0
+          ? renderTag(`${errorCount} to fix`, 'error')
           : html`<span class="caption">${section.questions.length}</span>`
       }
     </button>

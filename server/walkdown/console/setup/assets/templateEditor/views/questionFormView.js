@@ -64,7 +64,7 @@ const renderTypeOption = (editor, question, { type, label, iconName }) =>
 const renderSectionSelect = (editor, section, question) => {
   const { sections } = editor.template;
   const handleChange = event => {
-    editor.placeQuestion(question, sections[event.target.selectedIndex]);
+    editor.moveQuestion(question, sections[event.target.selectedIndex]);
     editor.focusControl(question, 'section');
   };
 

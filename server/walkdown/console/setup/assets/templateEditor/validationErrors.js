@@ -36,7 +36,7 @@ export const assignErrors = (node, errors = {}) => {
 };
 
 /** Returns `{node, fieldName}` for each error of `node` and its descendants, in page order. */
-export const listProblems = node => [
+export const listErrors = node => [
   ...Object.keys(node.errors).map(fieldName => ({ node, fieldName })),
-  ...listChildren(node).flatMap(listProblems),
+  ...listChildren(node).flatMap(listErrors),
 ];
