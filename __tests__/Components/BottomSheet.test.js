@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import BottomSheet from '../../src/Components/BottomSheet';
 import Button from '../../src/Components/Button';
 import SheetHost from '../../src/Components/SheetHost';
@@ -40,12 +40,23 @@ const showSheet = async () => {
 
 afterEach(() => {
   jest.useRealTimers();
+  jest.replaceProperty(Platform, 'OS', 'ios');
 });
 
 test('an open sheet hides the screen beneath from screen readers', async () => {
   await showSheet();
 
   expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+test('screen readers announce the title of a sheet that opens', async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await showSheet();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Options',
+  );
 });
 
 test('a press on the backdrop closes the sheet', async () => {
@@ -57,6 +68,7 @@ test('a press on the backdrop closes the sheet', async () => {
 });
 
 test("Android's back button closes the sheet and goes no further", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await showSheet();
   // Android calls the most recently added listener first.

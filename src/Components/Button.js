@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import useSingleFlight from '../Hooks/useSingleFlight';
-import { radius, size, spacing } from '../Theme/tokens';
+import { radius, REDUCED_MAX_FONT_SCALE, size, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -23,6 +23,7 @@ const Button = ({
   grow = false,
   disabled = false,
   loading = false,
+  maxFontSizeMultiplier = grow ? REDUCED_MAX_FONT_SCALE : undefined,
   onPress,
   style,
   ...touchableProps
@@ -59,6 +60,7 @@ const Button = ({
         variant={isLink ? 'fieldLabel' : filledTextVariant}
         color={color}
         align={isLink ? 'left' : 'center'}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.title}
       >
         {title}

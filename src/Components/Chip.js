@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { radius, size, spacing } from '../Theme/tokens';
+import { radius, REDUCED_MAX_FONT_SCALE, size, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -34,6 +34,7 @@ const Chip = ({
         variant="fieldLabel"
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,13 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../Theme/tokens';
 import { formatNumber } from '../Utils/formatNumber';
 import Chip from './Chip';
 
-// Leaves part of the previous chip visible, which shows that the bar scrolls.
-const SELECTED_CHIP_INSET = 96;
-
+/** Keeps the selected chip as near to the centre as the bar can scroll. */
 const ChipBar = ({
   options,
   value,
@@ -16,17 +14,20 @@ const ChipBar = ({
   ...accessibilityProps
 }) => {
   const scrollRef = useRef(null);
-  const chipOffsetsRef = useRef(new Map());
+  const [centersByValue, setCentersByValue] = useState({});
   const isMotionReduced = useReducedMotion();
   const { width: windowWidth } = useWindowDimensions();
+  const selectedCenter = centersByValue[value] ?? 0;
 
   useEffect(() => {
-    const chipOffset = chipOffsetsRef.current.get(value) ?? 0;
     scrollRef.current.scrollTo({
-      x: Math.max(0, chipOffset - SELECTED_CHIP_INSET),
+      x: Math.max(0, selectedCenter - windowWidth / 2),
       animated: !isMotionReduced,
     });
-  }, [value, isMotionReduced, windowWidth]);
+  }, [selectedCenter, isMotionReduced, windowWidth]);
+
+  const storeChipCenter = (chipValue, { x, width }) =>
+    setCentersByValue(centers => ({ ...centers, [chipValue]: x + width / 2 }));
 
   return (
     <ScrollView
@@ -51,7 +52,7 @@ const ChipBar = ({
           icon={option.icon}
           isSelected={option.value === value}
           onLayout={event =>
-            chipOffsetsRef.current.set(option.value, event.nativeEvent.layout.x)
+            storeChipCenter(option.value, event.nativeEvent.layout)
           }
           onPress={() => onChange(option.value)}
         />

@@ -4,25 +4,30 @@ import Button from './Button';
 import IconTile from './IconTile';
 import Text from './Text';
 
+/** `compact` is smaller and top-aligned, so that an open keyboard does not cover it. */
 const EmptyState = ({
   icon,
   tone,
   title,
   message,
   action,
-  style,
-  children,
+  compact = false,
 }) => (
-  <View style={[styles.container, style]}>
-    <IconTile round icon={icon} tone={tone} size={104} style={styles.icon} />
+  <View style={[styles.container, compact && styles.compact]}>
+    <IconTile
+      round
+      icon={icon}
+      tone={tone}
+      size={compact ? 56 : 104}
+      style={!compact && styles.icon}
+    />
     <Text role="heading" variant="title" align="center">
       {title}
     </Text>
     <Text color="textSecondary" align="center" style={styles.message}>
       {message}
     </Text>
-    {action && <Button {...action} style={styles.action} />}
-    {children}
+    {action && <Button {...action} style={!compact && styles.action} />}
   </View>
 );
 
@@ -34,6 +39,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compact: { justifyContent: 'flex-start' },
   icon: { marginBottom: spacing.gap },
   message: { width: '100%', maxWidth: 300 },
   action: { marginTop: spacing.card },

@@ -1,14 +1,12 @@
-import EmptyState from './EmptyState';
+import ScrollableEmptyState from './ScrollableEmptyState';
 
 const ErrorState = ({ onRetry }) => (
-  <EmptyState
+  <ScrollableEmptyState
     icon="alert-circle-outline"
     tone="error"
     title="Couldn't load this"
     message="Your work is still saved on this phone. Try again, or restart the app."
-    action={
-      onRetry && { title: 'Try again', icon: 'refresh', onPress: onRetry }
-    }
+    action={{ title: 'Try again', icon: 'refresh', onPress: onRetry }}
   />
 );
 

@@ -9,7 +9,13 @@ const FieldError = ({ message, style }) => (
     aria-live="polite"
     style={[styles.error, style]}
   >
-    <Icon name="alert-circle" size={16} color="error" style={styles.icon} />
+    <Icon
+      allowFontScaling
+      name="alert-circle"
+      size={16}
+      color="error"
+      style={styles.icon}
+    />
     <Text variant="caption" color="error" style={styles.message}>
       {message}
     </Text>

@@ -1,9 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { radius, raisedShadow, spacing } from '../Theme/tokens';
+import {
+  BAR_MAX_FONT_SCALE,
+  radius,
+  raisedShadow,
+  spacing,
+} from '../Theme/tokens';
 import Button from './Button';
 
 const FloatingButton = ({ icon = 'add', ...buttonProps }) => (
-  <Button icon={icon} style={styles.button} {...buttonProps} />
+  <Button
+    icon={icon}
+    maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+    style={styles.button}
+    {...buttonProps}
+  />
 );
 
 const styles = StyleSheet.create({

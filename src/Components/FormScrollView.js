@@ -12,7 +12,6 @@ const FormScrollView = scrollViewProps => {
     <KeyboardAwareScrollView
       {...scrollViewProps}
       bottomOffset={footerHeight + CARET_MARGIN}
-      keyboardDismissMode="none"
       keyboardShouldPersistTaps="handled"
     />
   );

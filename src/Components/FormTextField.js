@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
-import useErrorAnnouncement from '../Hooks/useErrorAnnouncement';
+import useVoiceOverAnnouncement from '../Hooks/useVoiceOverAnnouncement';
 import TextField from './TextField';
 
 const FormTextField = ({ control, name, rules, ...textFieldProps }) => {
   const { field, fieldState } = useController({ control, name, rules });
   const error = fieldState.error?.message;
-  useErrorAnnouncement(error);
+  useVoiceOverAnnouncement(error);
 
   return (
     <TextField

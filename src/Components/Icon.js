@@ -1,16 +1,23 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
 import { useTheme } from '@rneui/themed';
+import { MAX_FONT_SCALE } from '../Theme/tokens';
 
-const Icon = ({ name, size = 20, color = 'text', style }) => {
+/** An icon that is part of a line of text passes `allowFontScaling`, to grow with that text. */
+const Icon = ({
+  size = 20,
+  color = 'text',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  ...iconProps
+}) => {
   const { theme } = useTheme();
 
   return (
     <Ionicons
       aria-hidden
-      name={name}
       size={size}
       color={theme.colors[color]}
-      style={style}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      {...iconProps}
     />
   );
 };

@@ -1,19 +1,23 @@
 import { FlashList } from '@shopify/flash-list';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useBottomInset } from '../Context/BottomInsetContext';
 import { spacing } from '../Theme/tokens';
-import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
+import ScrollableEmptyState from './ScrollableEmptyState';
 import SyncRefreshControl from './SyncRefreshControl';
 
 // FlashList anchors the first visible row by default, which would hide a row inserted at the top.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+const FLOATING_BUTTON_CLEARANCE = 72;
+
 const describeNoMatches = (searchText, onClearSearch) => ({
+  compact: true,
   icon: 'search-outline',
   title: 'No matches',
   message: `Nothing matches “${searchText.trim()}”. Check the spelling or try fewer words.`,
-  action: onClearSearch && { title: 'Clear search', onPress: onClearSearch },
+  action: { title: 'Clear search', variant: 'link', onPress: onClearSearch },
 });
 
 /** A FlashList with its loading, error, empty and no-match states, and pull to refresh. */
@@ -27,9 +31,13 @@ const List = ({
   onClearSearch,
   hasFloatingButton = false,
   canRefresh = true,
+  dismissesKeyboard = true,
   contentContainerStyle,
   ...flashListProps
 }) => {
+  const bottomInset = useBottomInset();
+  const bottomClearance = hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0;
+
   if (error) {
     return <ErrorState onRetry={onRetry} />;
   }
@@ -38,7 +46,7 @@ const List = ({
   }
 
   const scrollProps = {
-    keyboardDismissMode: 'on-drag',
+    onScrollBeginDrag: dismissesKeyboard ? Keyboard.dismiss : undefined,
     keyboardShouldPersistTaps: 'handled',
     refreshControl: canRefresh ? <SyncRefreshControl /> : undefined,
   };
@@ -48,9 +56,11 @@ const List = ({
 
   if (data.length === 0 && emptyState) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent} {...scrollProps}>
-        <EmptyState {...emptyState} />
-      </ScrollView>
+      <ScrollableEmptyState
+        {...emptyState}
+        bottomClearance={bottomClearance}
+        scrollViewProps={scrollProps}
+      />
     );
   }
 
@@ -60,7 +70,7 @@ const List = ({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={[
         styles.content,
-        hasFloatingButton && styles.aboveFloatingButton,
+        { paddingBottom: spacing.screen + bottomInset + bottomClearance },
         contentContainerStyle,
       ]}
       {...scrollProps}
@@ -70,9 +80,7 @@ const List = ({
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
-  aboveFloatingButton: { paddingBottom: 88 },
-  emptyContent: { flexGrow: 1 },
+  content: { paddingHorizontal: spacing.screen },
 });
 
 export default List;

@@ -1,6 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
-import useErrorAnnouncement from '../Hooks/useErrorAnnouncement';
+import useVoiceOverAnnouncement from '../Hooks/useVoiceOverAnnouncement';
 import { fonts, radius, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
@@ -16,7 +16,9 @@ const Notice = ({
 }) => {
   const { theme } = useTheme();
   const background = { backgroundColor: theme.colors[`${tone}Container`] };
-  useErrorAnnouncement(accessibilityProps.role === 'alert' ? message : null);
+  useVoiceOverAnnouncement(
+    accessibilityProps.role === 'alert' ? message : null,
+  );
 
   return (
     <View
@@ -25,7 +27,7 @@ const Notice = ({
       {...accessibilityProps}
     >
       <View style={styles.summary}>
-        {icon && <Icon name={icon} color={tone} />}
+        {icon && <Icon allowFontScaling name={icon} color={tone} />}
         <View style={styles.texts}>
           {title ? (
             <Text variant="fieldLabel" color={tone}>

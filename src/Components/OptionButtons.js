@@ -11,16 +11,18 @@ const OptionButtons = ({
   value,
   onChange,
   vertical = false,
+  hasEmptyColumn = false,
   style,
   ...accessibilityProps
 }) => {
   const { fontScale } = useWindowDimensions();
+  const columnCount = options.length + (hasEmptyColumn ? 1 : 0);
   const maxLabelLength = Math.max(
     ...options.map(option => option.label.length),
   );
   const isStacked =
     vertical ||
-    maxLabelLength * options.length * fontScale > MAX_ROW_CHARACTER_COUNT;
+    maxLabelLength * columnCount * fontScale > MAX_ROW_CHARACTER_COUNT;
 
   return (
     <View
@@ -39,12 +41,15 @@ const OptionButtons = ({
           onPress={() => onChange(option.value)}
         />
       ))}
+      {!isStacked && hasEmptyColumn && <View style={styles.emptyColumn} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
+  // The padding equals a button's padding and border, so that both get the same width.
+  emptyColumn: { flex: 1, padding: 3 },
   row: { flexDirection: 'row' },
 });
 

@@ -11,6 +11,7 @@ const ProgressRing = ({
   label,
   size,
   color = 'primary',
+  trackColor = 'border',
   style,
   ...accessibilityProps
 }) => {
@@ -31,7 +32,7 @@ const ProgressRing = ({
         borderWidth={0}
         strokeCap={progress > 0 ? 'round' : 'butt'}
         color={theme.colors[color]}
-        unfilledColor={theme.colors.border}
+        unfilledColor={theme.colors[trackColor]}
         style={StyleSheet.absoluteFill}
       />
       <Text

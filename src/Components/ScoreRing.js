@@ -13,6 +13,8 @@ const ScoreRing = ({ scorePercent, size = 60, style }) => {
       progress={isScored ? scorePercent / 100 : 0}
       label={isScored ? scoreText : '–'}
       color={getScoreColor(scorePercent)}
+      // A score of 0 has no arc, and would look like an inspection with no score.
+      trackColor={scorePercent === 0 ? 'errorContainer' : 'border'}
       size={size}
       style={style}
     />

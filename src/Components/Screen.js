@@ -4,6 +4,7 @@ import { makeStyles } from '@rneui/themed';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomInsetContext } from '../Context/BottomInsetContext';
 import { FooterHeightContext } from '../Context/FooterHeightContext';
 import { spacing } from '../Theme/tokens';
 import FormScrollView from './FormScrollView';
@@ -26,10 +27,10 @@ const Screen = ({
   const navigation = useNavigation();
   const [footerHeight, setFooterHeight] = useState(0);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = footer || isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = footer || isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, { paddingBottom }]}>
+    <View style={styles.screen}>
       <ScreenHeader onBack={() => navigation.goBack()} {...headerProps}>
         {headerContent}
       </ScreenHeader>
@@ -39,12 +40,17 @@ const Screen = ({
           <FormScrollView
             ref={scrollRef}
             style={styles.body}
-            contentContainerStyle={styles.scrollContent}
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: spacing.screen + bottomInset },
+            ]}
           >
             {children}
           </FormScrollView>
         ) : (
-          <View style={styles.body}>{children}</View>
+          <BottomInsetContext value={bottomInset}>
+            <View style={styles.body}>{children}</View>
+          </BottomInsetContext>
         )}
       </FooterHeightContext>
       {footer ? (
@@ -60,7 +66,7 @@ const useStyles = makeStyles(({ colors }) => ({
   scrollContent: {
     flexGrow: 1,
     gap: spacing.gap,
-    padding: spacing.screen,
+    paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
   },
 }));

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import useErrorAnnouncement from '../Hooks/useErrorAnnouncement';
+import useVoiceOverAnnouncement from '../Hooks/useVoiceOverAnnouncement';
 import { size, spacing } from '../Theme/tokens';
 import Field from './Field';
 import Icon from './Icon';
@@ -21,7 +21,7 @@ const SelectField = ({
 }) => {
   const canClear = Boolean(value && onClear);
   const displayedText = value || placeholder;
-  useErrorAnnouncement(error);
+  useVoiceOverAnnouncement(error);
 
   return (
     <Field label={label} required={required} error={error} style={style}>

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 import { spacing } from '../Theme/tokens';
 import IconButton from './IconButton';
@@ -24,11 +24,23 @@ const SheetContent = ({
     return () => subscription.remove();
   }, []);
 
-  const heading = title ? (
+  // Android shrinks the sheet after keyboardDidShow.
+  const handleLayout = () => {
+    if (Keyboard.isVisible()) {
+      scrollRef.current?.scrollToEnd();
+    }
+  };
+
+  // A sheet is not a native modal, so screen readers do not report it.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  const heading = (
     <Text role="heading" variant="title" style={styles.shrink}>
       {title}
     </Text>
-  ) : null;
+  );
 
   if (fullHeight) {
     return (
@@ -51,6 +63,7 @@ const SheetContent = ({
     <View role="dialog" aria-label={title} style={styles.shrink}>
       <ScrollView
         ref={scrollRef}
+        onLayout={handleLayout}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -10,19 +10,27 @@ const Tag = ({
   icon,
   plain = false,
   style,
-  ...textProps
+  maxFontSizeMultiplier,
 }) => {
   const { theme } = useTheme();
   const background = { backgroundColor: theme.colors[`${tone}Container`] };
 
   return (
     <View style={[styles.tag, !plain && [styles.filled, background], style]}>
-      {icon && <Icon name={icon} size={plain ? 16 : 13} color={tone} />}
+      {icon && (
+        <Icon
+          allowFontScaling
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          name={icon}
+          size={plain ? 16 : 13}
+          color={tone}
+        />
+      )}
       <Text
         variant={plain ? 'caption' : 'tag'}
         color={tone}
         style={styles.label}
-        {...textProps}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
       >
         {label}
       </Text>

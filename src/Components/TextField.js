@@ -2,7 +2,7 @@ import { makeStyles, useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { countCharacters } from '../Domain/text';
-import { size, spacing, typography } from '../Theme/tokens';
+import { MAX_FONT_SCALE, size, spacing, typography } from '../Theme/tokens';
 import { formatNumber } from '../Utils/formatNumber';
 import Field from './Field';
 import Icon from './Icon';
@@ -70,7 +70,7 @@ const TextField = ({
           multiline={multiline}
           secureTextEntry={secureTextEntry && !isRevealed}
           keyboardAppearance={theme.mode}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={theme.colors.textSecondary}
           cursorColor={theme.colors.primary}
           onFocus={handleFocus}

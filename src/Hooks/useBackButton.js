@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** While the screen is focused, Android's back button calls `onPress`. Null keeps the default behaviour. */
 const useBackButton = onPress => {
   useFocusEffect(
     useCallback(() => {
-      if (!onPress) {
+      if (!onPress || Platform.OS !== 'android') {
         return undefined;
       }
       const subscription = BackHandler.addEventListener(

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 /**
- * Holds back every way of leaving the screen (header, Android's back button, iOS swipe) while
+ * Blocks every way of leaving the screen (header, Android's back button, iOS swipe) while
  * `hasUnsavedChanges` is true. Pass the result to UnsavedChangesSheet.
  */
 const useUnsavedChangesGuard = hasUnsavedChanges => {

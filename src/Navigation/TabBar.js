@@ -1,7 +1,9 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
-import { useGetUnsyncedCountsQuery } from '../Store/syncEndpoints';
+import useStatusBanner from '../Hooks/useStatusBanner';
+import useVoiceOverAnnouncement from '../Hooks/useVoiceOverAnnouncement';
 import TabBarItem from './TabBarItem';
+import useSyncBadge from './useSyncBadge';
 
 const TABS_BY_ROUTE_NAME = {
   Inspections: { label: 'Inspections', icon: 'clipboard' },
@@ -12,7 +14,9 @@ const TABS_BY_ROUTE_NAME = {
 
 const TabBar = ({ state, navigation, insets }) => {
   const styles = useStyles();
-  const { data: counts } = useGetUnsyncedCountsQuery();
+  const syncBadge = useSyncBadge();
+  // Every screen has a banner. The one tab bar announces it, so that VoiceOver reads it once.
+  useVoiceOverAnnouncement(useStatusBanner()?.message);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -20,7 +24,7 @@ const TabBar = ({ state, navigation, insets }) => {
         <TabBarItem
           key={route.key}
           {...TABS_BY_ROUTE_NAME[route.name]}
-          pendingCount={route.name === 'Sync' ? counts?.pendingCount : 0}
+          badge={route.name === 'Sync' ? syncBadge : null}
           isSelected={index === state.index}
           onPress={() => navigation.navigate(route.name)}
         />

@@ -4,22 +4,15 @@ import Icon from '../Components/Icon';
 import Text from '../Components/Text';
 import Touchable from '../Components/Touchable';
 import { BAR_MAX_FONT_SCALE, radius, spacing } from '../Theme/tokens';
-import { formatNumber } from '../Utils/formatNumber';
 
-const MAX_BADGE_COUNT = 99;
-
-const TabBarItem = ({ label, icon, pendingCount = 0, isSelected, onPress }) => {
+const TabBarItem = ({ label, icon, badge, isSelected, onPress }) => {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'textSecondary';
 
   return (
     <Touchable
       role="tab"
-      aria-label={
-        pendingCount > 0
-          ? `${label}, ${formatNumber(pendingCount)} waiting to upload`
-          : label
-      }
+      aria-label={badge ? `${label}, ${badge.description}` : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -38,12 +31,10 @@ const TabBarItem = ({ label, icon, pendingCount = 0, isSelected, onPress }) => {
       >
         {label}
       </Text>
-      {pendingCount > 0 && (
+      {badge && (
         <View style={styles.badge}>
           <Text variant="tag" color="onAccent" allowFontScaling={false}>
-            {pendingCount > MAX_BADGE_COUNT
-              ? `${MAX_BADGE_COUNT}+`
-              : pendingCount}
+            {badge.text}
           </Text>
         </View>
       )}

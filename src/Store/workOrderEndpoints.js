@@ -36,7 +36,7 @@ const workOrderApi = localApi.injectEndpoints({
     countWorkOrders: build.query(defineQuery(countWorkOrdersByFilter)),
     getWorkOrder: build.query(defineQuery(getWorkOrder)),
     listComments: build.query(defineQuery(listComments)),
-    listWorkOrderConflictNotices: build.query(defineQuery(listConflictNotices)),
+    listConflictNotices: build.query(defineQuery(listConflictNotices)),
     createWorkOrder: build.mutation({
       queryFn: createQueryFn(createWorkOrder),
       invalidatesTags: ['WorkOrder'],
@@ -63,7 +63,7 @@ export const {
   useEditWorkOrderMutation,
   useGetWorkOrderQuery,
   useListCommentsQuery,
-  useListWorkOrderConflictNoticesQuery,
+  useListConflictNoticesQuery,
   useListWorkOrdersInfiniteQuery,
   useReapplyConflictNoticeMutation,
   useStartWorkOrderMutation,

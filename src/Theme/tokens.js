@@ -47,5 +47,10 @@ export const typography = {
   tag: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
 };
 
+export const MAX_FONT_SCALE = 2;
+
+// Limits the scaling of titles, chips and buttons in a row, whose words would otherwise not fit at 320 wide.
+export const REDUCED_MAX_FONT_SCALE = 1.5;
+
 // Limits text scaling in bars that never scroll, so that large text leaves room for the content.
 export const BAR_MAX_FONT_SCALE = 1.3;

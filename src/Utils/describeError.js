@@ -16,6 +16,8 @@ const RECORD_ERROR_MESSAGES = {
   server_error: 'The site had a problem saving this.',
   rate_limited: 'The site was too busy to take this.',
   payload_too_large: 'This is too large for the site.',
+  upload_blocked:
+    'A firewall blocked this upload. Try another network, or ask your administrator.',
   photo_unreadable: "A photo is damaged and can't be uploaded.",
   photo_limit_reached: 'The site has no room for more photos on this record.',
 };

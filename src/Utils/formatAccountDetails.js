@@ -1,2 +1,6 @@
+import { shortenText } from './shortenText';
+
+const MAX_DETAILS_LENGTH = 80;
+
 export const formatAccountDetails = ({ code, address }) =>
-  [code, address].filter(Boolean).join(' · ');
+  shortenText([code, address].filter(Boolean).join(' · '), MAX_DETAILS_LENGTH);

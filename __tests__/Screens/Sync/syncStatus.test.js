@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { dropRequest, neverRespond } from '../../../dev/testing/faultProxy';
 import { enterBackground, returnToForeground } from '../../support/appState';
 import { ACCOUNT_NAME } from '../../support/inspectionSteps';
@@ -44,6 +45,19 @@ test('Sync now is disabled offline', async () => {
   expect(
     await screen.findByRole('button', { name: 'Sync now' }),
   ).toBeDisabled();
+});
+
+test('VoiceOver reads the offline banner once, although two screens show it', async () => {
+  const { platform } = await showHome();
+  await openTab('Sync');
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  announce.mockClear();
+
+  await setConnected(platform, false);
+
+  expect(announce.mock.calls).toEqual([
+    [expect.stringMatching(/^You're offline/), { queue: true }],
+  ]);
 });
 
 test('lists and counts the waiting records', async () => {

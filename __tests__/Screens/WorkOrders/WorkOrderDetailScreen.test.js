@@ -64,6 +64,14 @@ test('updates when a sync changes the order', async () => {
   expect(await screen.findByText('Urgent')).toBeOnTheScreen();
 });
 
+test("shows the site's reason for refusing the order", async () => {
+  await showRejectedWorkOrder('Replace the exit sign');
+
+  await openWorkOrder('Replace the exit sign');
+
+  expect(screen.getByText(/The account is closed\.$/)).toBeOnTheScreen();
+});
+
 test('Retry uploads an order that the site had refused', async () => {
   const { proxy } = await showRejectedWorkOrder('Replace the exit sign');
   await openWorkOrder('Replace the exit sign');

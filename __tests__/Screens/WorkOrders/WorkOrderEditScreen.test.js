@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getCalendarDate } from '../../../src/Utils/formatDate';
+import { setConnected } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/shellSteps';
 import {
   chooseAccount,
@@ -13,7 +14,6 @@ import {
   signInWithWorkOrders,
   WORK_ORDER_TITLE,
 } from '../../support/workOrderSteps';
-import { setConnected } from '../../support/renderApp';
 
 const NEW_TITLE = 'Replace the exit sign';
 
@@ -31,6 +31,27 @@ describe('a new order', () => {
     await createWorkOrder({ title: NEW_TITLE });
 
     expect(screen.getByText('Not synced')).toBeOnTheScreen();
+  });
+
+  test('says which filter lists it', async () => {
+    await signInWithWorkOrders([]);
+
+    await createWorkOrder({ title: NEW_TITLE });
+
+    expect(screen.getByText(/listed under Open/)).toBeOnTheScreen();
+  });
+
+  test('is not hidden by an earlier search', async () => {
+    await signInWithWorkOrders([]);
+    await openWorkOrderList();
+    await fillField('Search title, number or account', 'elevator');
+
+    await createWorkOrder({ title: NEW_TITLE });
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: NEW_TITLE }),
+    ).toBeOnTheScreen();
   });
 
   test('reaches the site with every field', async () => {

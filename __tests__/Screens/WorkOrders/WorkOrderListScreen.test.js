@@ -128,6 +128,16 @@ test('says when nothing matches the search', async () => {
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
 });
 
+test('Clear search lists the orders again', async () => {
+  await signInWithWorkOrders([{ title: 'Fix the tap' }]);
+  await openWorkOrderList();
+  await search('elevator');
+
+  await pressButton('Clear search');
+
+  await expectListedTitles(['Fix the tap']);
+});
+
 test('offers the matches that the filter hides', async () => {
   await signInWithWorkOrders([
     { title: 'Fix the lamp' },

@@ -58,6 +58,16 @@ test("the notice shows the site's value beside the user's", async () => {
   expect(screen.getByLabelText(`Yours: ${USER_TEXT}`)).toBeOnTheScreen();
 });
 
+test('the Sync tab is marked while a notice waits', async () => {
+  await createDescriptionConflict();
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('tab', { name: 'Sync, needs attention' }),
+  ).toBeOnTheScreen();
+});
+
 test('the notice survives a restart', async () => {
   const { platform } = await createDescriptionConflict();
 

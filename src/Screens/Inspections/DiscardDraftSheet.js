@@ -12,7 +12,7 @@ const DiscardDraftSheet = ({ visible, draft, onClose, onDiscarded }) => {
       showErrorToast("The draft couldn't be discarded. Try again.");
       return;
     }
-    showSuccessToast('Draft discarded');
+    showSuccessToast('Draft discarded.');
     onDiscarded?.();
   };
 

@@ -7,6 +7,7 @@ import SearchPill from '../../Components/SearchPill';
 import useToday from '../../Hooks/useToday';
 import { useListInspectionsQuery } from '../../Store/inspectionEndpoints';
 import { useListDueOccurrencesQuery } from '../../Store/templateEndpoints';
+import { getItemKey, getItemType } from '../../Utils/sectionItems';
 import DiscardDraftSheet from './DiscardDraftSheet';
 import { buildFilterOptions, FILTERS } from './List/inspectionFilters';
 import InspectionListItem from './List/InspectionListItem';
@@ -15,7 +16,6 @@ import useMinuteClock from './List/useMinuteClock';
 import useReopenInterruptedDraft from './List/useReopenInterruptedDraft';
 import ResumeDraftSheet from './Pickers/ResumeDraftSheet';
 import useInspectionStarter from './Pickers/useInspectionStarter';
-import { getItemKey, getItemType } from './sectionItems';
 
 const FIRST_USE_STATE = {
   icon: 'clipboard-outline',
@@ -78,7 +78,7 @@ const InspectionListScreen = ({ navigation }) => {
       )}
       <List
         key={filter}
-        hasFloatingButton
+        hasFloatingButton={items.length > 0}
         data={items}
         extraData={now}
         keyExtractor={getItemKey}

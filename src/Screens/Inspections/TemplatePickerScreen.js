@@ -9,8 +9,12 @@ import { matchesSearch } from '../../Domain/search';
 import { useListTemplatesQuery } from '../../Store/templateEndpoints';
 import { spacing } from '../../Theme/tokens';
 import { formatCount } from '../../Utils/formatNumber';
+import {
+  buildSectionItems,
+  getItemKey,
+  getItemType,
+} from '../../Utils/sectionItems';
 import useSyncPrompt from './Pickers/useSyncPrompt';
-import { buildSectionItems, getItemKey, getItemType } from './sectionItems';
 
 const RECENT_TEMPLATE_COUNT = 3;
 

@@ -1,9 +1,6 @@
 import { checkTextLength, TEXT_LIMITS } from '../../Domain/text';
-import {
-  formatAllowedRange,
-  formatAnswer,
-  shortenText,
-} from './inspectionLabels';
+import { shortenText } from '../../Utils/shortenText';
+import { formatAllowedRange, formatAnswer } from './inspectionLabels';
 
 const buildTitle = (question, templateName) => {
   const text = question.text.replace(/\s+/g, ' ');

@@ -3,7 +3,6 @@ import {
   getLocaleDecimalSeparator,
   MAX_DIGIT_COUNT,
 } from '../../Domain/numberParsing';
-import { countCharacters, truncateText } from '../../Domain/text';
 import { formatCount, formatNumber } from '../../Utils/formatNumber';
 
 export const SYNC_STATE_BY_STATUS = {
@@ -11,11 +10,6 @@ export const SYNC_STATE_BY_STATUS = {
   syncError: 'failed',
   synced: 'synced',
 };
-
-export const shortenText = (text, maxCount) =>
-  countCharacters(text) > maxCount
-    ? `${truncateText(text, maxCount - 1)}…`
-    : text;
 
 export const formatProgress = (answeredCount, questionCount) =>
   `${formatNumber(answeredCount)} of ${formatNumber(questionCount)} answered`;

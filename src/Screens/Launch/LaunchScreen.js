@@ -1,21 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { makeStyles } from '@rneui/themed';
+import { View } from 'react-native';
 import Logo from '../../Components/Logo';
-import { lightPalette } from '../../Theme/palettes';
 
 /** Continues the native launch screen while the database opens. */
-const LaunchScreen = () => (
-  <View style={styles.screen}>
-    <Logo size={96} />
-  </View>
-);
+const LaunchScreen = () => {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Opening Walkdown"
+      style={styles.screen}
+    >
+      <Logo size={96} />
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   screen: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: lightPalette.header,
+    backgroundColor: colors.header,
   },
-});
+}));
 
 export default LaunchScreen;

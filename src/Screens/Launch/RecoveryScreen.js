@@ -15,9 +15,14 @@ const RecoveryScreen = ({ title, message, error, onRetry }) => {
   const { deviceInfo } = usePlatform();
 
   return (
-    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <View style={styles.screen}>
       <ScreenHeader title="Walkdown" />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.screen + insets.bottom },
+        ]}
+      >
         <EmptyState
           icon="construct-outline"
           tone="warning"
@@ -40,8 +45,8 @@ const RecoveryScreen = ({ title, message, error, onRetry }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, padding: spacing.screen },
-  details: { gap: spacing.xs },
+  content: { flexGrow: 1 },
+  details: { gap: spacing.xs, marginHorizontal: spacing.screen },
 }));
 
 export default RecoveryScreen;

@@ -8,22 +8,22 @@ import RecoveryScreen from './RecoveryScreen';
 const StoreProvider = ({ children }) => {
   const { store, error, retry } = useOpenStore();
 
-  if (error) {
-    return (
-      <AppThemeProvider appearance="system">
+  if (store) {
+    return <Provider store={store}>{children}</Provider>;
+  }
+  return (
+    <AppThemeProvider appearance="system">
+      {error ? (
         <RecoveryScreen
           title="Couldn't open your data"
           message="Nothing has been deleted. Free up some storage or restart the phone, then try again. Uninstalling would delete unsynced work."
           error={error}
           onRetry={retry}
         />
-      </AppThemeProvider>
-    );
-  }
-  return store ? (
-    <Provider store={store}>{children}</Provider>
-  ) : (
-    <LaunchScreen />
+      ) : (
+        <LaunchScreen />
+      )}
+    </AppThemeProvider>
   );
 };
 

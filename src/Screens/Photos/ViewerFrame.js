@@ -16,7 +16,7 @@ const ViewerFrame = ({ title, subtitle, action, footer, children }) => {
   const navigation = useNavigation();
 
   return (
-    <SafeAreaView style={styles.frame}>
+    <SafeAreaView edges={['top', 'bottom']} style={styles.frame}>
       <View style={styles.bar}>
         <IconButton
           icon="close"

@@ -6,6 +6,7 @@ import Screen from '../../Components/Screen';
 import SectionLabel from '../../Components/SectionLabel';
 import { useGetSyncOverviewQuery } from '../../Store/syncEndpoints';
 import { spacing } from '../../Theme/tokens';
+import { getItemKey, getItemType } from '../../Utils/sectionItems';
 import buildSyncListItems from './buildSyncListItems';
 import ConflictNoticeRow from './ConflictNoticeRow';
 import FailedRecordCard from './FailedRecordCard';
@@ -14,7 +15,7 @@ import WaitingRecordRow from './WaitingRecordRow';
 
 const renderItem = ({ item }) => {
   switch (item.type) {
-    case 'label':
+    case 'heading':
       return <SectionLabel>{item.title}</SectionLabel>;
     case 'failedRecord':
       // The key stops a recycled cell from keeping another record's open sheet or spinner.
@@ -46,16 +47,17 @@ const renderItem = ({ item }) => {
 
 const SyncScreen = ({ navigation }) => {
   const { data: overview, error, refetch } = useGetSyncOverviewQuery();
+  const items = overview && buildSyncListItems(overview);
 
   return (
     <Screen title="Sync">
       <List
-        data={overview && buildSyncListItems(overview)}
+        data={items}
         error={error}
         onRetry={refetch}
         renderItem={renderItem}
-        keyExtractor={item => item.key}
-        getItemType={item => item.type}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
         ListHeaderComponent={
           <SyncSummaryCard
             pendingCount={overview?.pendingRecords.length}
@@ -68,6 +70,7 @@ const SyncScreen = ({ navigation }) => {
               title="Sync history"
               icon="time-outline"
               onPress={() => navigation.navigate('SyncHistory')}
+              style={items?.length > 0 && styles.history}
             />
             <Footnote>
               Walkdown syncs by itself over Wi-Fi or cellular.
@@ -81,6 +84,7 @@ const SyncScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   summary: { marginTop: spacing.md, marginBottom: spacing.gap },
+  history: { marginTop: spacing.md },
   card: { marginBottom: spacing.gap },
 });
 

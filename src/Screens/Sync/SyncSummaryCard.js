@@ -46,9 +46,11 @@ const SyncSummaryCard = ({ pendingCount, style }) => {
       <View style={styles.summary}>
         <IconTile round icon={icon} tone={tone} size={52} />
         <View style={styles.texts}>
-          <Text role="heading" aria-live="polite" variant="title">
-            {title}
-          </Text>
+          <View aria-live="polite">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+          </View>
           <Text
             variant="caption"
             color={isSyncing ? 'primary' : 'textSecondary'}

@@ -1,5 +1,4 @@
-const buildSection = (title, items) =>
-  items.length === 0 ? [] : [{ type: 'label', key: title, title }, ...items];
+import { prependHeading } from '../../Utils/sectionItems';
 
 const buildSyncListItems = ({ pendingRecords, conflictNotices }) => {
   const failedItems = pendingRecords
@@ -21,8 +20,8 @@ const buildSyncListItems = ({ pendingRecords, conflictNotices }) => {
     }));
 
   return [
-    ...buildSection('Needs attention', [...failedItems, ...conflictItems]),
-    ...buildSection('Waiting', waitingItems),
+    ...prependHeading('Needs attention', [...failedItems, ...conflictItems]),
+    ...prependHeading('Waiting', waitingItems),
   ];
 };
 

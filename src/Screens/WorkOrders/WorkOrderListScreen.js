@@ -36,6 +36,12 @@ const WorkOrderListScreen = ({ navigation }) => {
     countQuery.refetch();
   };
 
+  const openNewWorkOrderForm = () => {
+    navigation.navigate('WorkOrderEdit');
+    // A search left in place could hide the new order.
+    setSearchText('');
+  };
+
   const renderWorkOrder = useCallback(
     ({ item }) => (
       <WorkOrderCard
@@ -85,13 +91,14 @@ const WorkOrderListScreen = ({ navigation }) => {
         })}
         // When only the filter hides the matches, `empty` offers them in place of "No matches".
         searchText={countsByFilter.all > 0 ? '' : searchText}
+        onClearSearch={() => setSearchText('')}
         hasFloatingButton
       />
       {!error && (
         <FloatingButton
           title="New"
           aria-label="New work order"
-          onPress={() => navigation.navigate('WorkOrderEdit')}
+          onPress={openNewWorkOrderForm}
         />
       )}
     </Screen>

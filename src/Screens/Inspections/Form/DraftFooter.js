@@ -55,6 +55,7 @@ const DraftFooter = ({ inspection, onBlocked }) => {
       </View>
       <Button
         title="Complete"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         onPress={handleCompletePress}
         style={styles.button}
       />

@@ -5,7 +5,7 @@ import FormScrollView from '../../../Components/FormScrollView';
 import List from '../../../Components/List';
 import SectionLabel from '../../../Components/SectionLabel';
 import { spacing } from '../../../Theme/tokens';
-import { getItemKey, getItemType } from '../sectionItems';
+import { getItemKey, getItemType } from '../../../Utils/sectionItems';
 import SectionChips from './SectionChips';
 
 const VIEWABILITY_CONFIG = {
@@ -78,6 +78,7 @@ const QuestionList = ({
       <List
         ref={listRef}
         canRefresh={false}
+        dismissesKeyboard={false}
         data={items}
         keyExtractor={getItemKey}
         getItemType={getItemType}

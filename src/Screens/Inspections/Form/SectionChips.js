@@ -1,6 +1,6 @@
 import ChipBar from '../../../Components/ChipBar';
 import { countAnsweredQuestions } from '../../../Domain/answerRules';
-import { shortenText } from '../inspectionLabels';
+import { shortenText } from '../../../Utils/shortenText';
 import useCurrentAnswers from './useCurrentAnswers';
 
 // A longer title would push the count out of its chip.

@@ -4,7 +4,13 @@ import { selectOption } from '../../../Domain/answerInput';
 import { isFailed } from '../../../Domain/answerRules';
 
 /** One button for each of `values`, which are scores or choices. */
-const AnswerOptions = ({ question, answer, values, vertical, onChange }) => {
+const AnswerOptions = ({
+  question,
+  answer,
+  values,
+  onChange,
+  ...layoutProps
+}) => {
   const handleChange = value => {
     Keyboard.dismiss();
     onChange(selectOption(question, answer, value));
@@ -13,7 +19,6 @@ const AnswerOptions = ({ question, answer, values, vertical, onChange }) => {
   return (
     <OptionButtons
       aria-label={question.text}
-      vertical={vertical}
       options={values.map(value => ({
         value,
         label: String(value),
@@ -21,6 +26,7 @@ const AnswerOptions = ({ question, answer, values, vertical, onChange }) => {
       }))}
       value={answer.value}
       onChange={handleChange}
+      {...layoutProps}
     />
   );
 };

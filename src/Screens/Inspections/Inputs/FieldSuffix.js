@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import Text from '../../../Components/Text';
-import { spacing } from '../../../Theme/tokens';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../../Theme/tokens';
 
 /** The end of a numeric field: its unit, then its buttons. */
 const FieldSuffix = ({ text, children }) => {
@@ -14,6 +14,7 @@ const FieldSuffix = ({ text, children }) => {
           variant="caption"
           color="textSecondary"
           numberOfLines={2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           style={styles.text}
         >
           {text}

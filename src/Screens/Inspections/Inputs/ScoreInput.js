@@ -21,12 +21,13 @@ const buildScoreRows = maxScore => {
 /** A short scale has a button for each score. A long one has five shortcuts and a field. */
 const ScoreInput = ({ question, answer, errorCode, onChange }) => (
   <>
-    {buildScoreRows(question.maxScore).map(scores => (
+    {buildScoreRows(question.maxScore).map((scores, _index, [firstRow]) => (
       <AnswerOptions
         key={scores[0]}
         question={question}
         answer={answer}
         values={scores}
+        hasEmptyColumn={scores.length < firstRow.length}
         onChange={onChange}
       />
     ))}

@@ -1,5 +1,5 @@
 import { matchesSearch } from '../../../Domain/search';
-import { buildSectionItems } from '../sectionItems';
+import { buildSectionItems } from '../../../Utils/sectionItems';
 
 const DUE_PREVIEW_COUNT = 3;
 

@@ -43,7 +43,6 @@ const AnswerAttachments = ({ question, answer, photos, onChange }) => {
         photos={photos}
         isCountVisible={photos.length > 0}
         isAddTileVisible={isAddTileVisible}
-        isUploadStateVisible={false}
         onAddPress={handleAddPhoto}
       />
       {!(isNoteVisible && isAddTileVisible) && (

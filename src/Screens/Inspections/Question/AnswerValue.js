@@ -25,7 +25,7 @@ const AnswerValue = ({ question, answer }) => {
   return (
     <View style={styles.row}>
       <View style={styles.value}>
-        {icon && <Icon name={icon} color={color} />}
+        {icon && <Icon allowFontScaling name={icon} color={color} />}
         <Text
           selectable
           variant={isProse ? 'body' : 'label'}

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../../Components/ListRow';
 import Text from '../../../Components/Text';
+import { shortenText } from '../../../Utils/shortenText';
 import { buildWorkOrderPrefill } from '../buildWorkOrderPrefill';
 import {
   describeCreatedWorkOrder,
   describeOpenWorkOrder,
   formatAnswer,
 } from '../inspectionLabels';
+
+const MAX_TITLE_LENGTH = 120;
 
 /** Opens the work order that covers the failed answer, or a prefilled new one. */
 const FailedAnswerRow = ({ inspection, question, ...rowProps }) => {
@@ -37,7 +40,7 @@ const FailedAnswerRow = ({ inspection, question, ...rowProps }) => {
     <ListRow
       icon="close"
       tone="error"
-      title={question.text}
+      title={shortenText(question.text, MAX_TITLE_LENGTH)}
       subtitle={
         question.type === 'yesNo' ? null : formatAnswer(question, answer)
       }

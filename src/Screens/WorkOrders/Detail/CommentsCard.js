@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Card from '../../../Components/Card';
+import FieldError from '../../../Components/FieldError';
 import Text from '../../../Components/Text';
 import { useListCommentsQuery } from '../../../Store/workOrderEndpoints';
 import { spacing } from '../../../Theme/tokens';
@@ -7,13 +8,16 @@ import CommentComposer from './CommentComposer';
 import CommentRow from './CommentRow';
 
 const CommentsCard = ({ workOrderId, isEditable }) => {
-  const { data: comments } = useListCommentsQuery(workOrderId);
+  const { data: comments, isError } = useListCommentsQuery(workOrderId);
 
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="cardTitle">
         Comments
       </Text>
+      {isError && (
+        <FieldError message="Couldn't load the comments. Open this work order again." />
+      )}
       {comments?.map(comment => (
         <CommentRow key={comment.id} comment={comment} />
       ))}

@@ -36,18 +36,18 @@ const SummaryCard = ({ workOrder }) => {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.tags}>
-        <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
-        <Tag {...STATUS_APPEARANCE[workOrder.status]} />
-        <View style={styles.trailingLabel}>
-          {workOrder.isPending ? (
-            <UnsyncedTag record={workOrder} />
-          ) : (
-            <Text variant="caption" color="textSecondary">
-              Created {formatDayInSentence(workOrder.createdAt)}
-            </Text>
-          )}
+      <View style={styles.row}>
+        <View style={[styles.row, styles.tags]}>
+          <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
+          <Tag {...STATUS_APPEARANCE[workOrder.status]} />
         </View>
+        {workOrder.isPending ? (
+          <UnsyncedTag record={workOrder} />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            Created {formatDayInSentence(workOrder.createdAt)}
+          </Text>
+        )}
       </View>
       <Text role="heading" variant="title" selectable>
         {workOrder.title}
@@ -79,13 +79,13 @@ const SummaryCard = ({ workOrder }) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap },
-  tags: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
   },
-  trailingLabel: { marginLeft: 'auto' },
+  tags: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default SummaryCard;

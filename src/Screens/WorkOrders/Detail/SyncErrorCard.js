@@ -17,7 +17,10 @@ const SyncErrorCard = ({ workOrder }) => {
       icon="alert-circle-outline"
       tone="error"
       title="Saved on this phone only"
-      subtitle={describeRecordError(workOrder.syncError)}
+      subtitle={describeRecordError(
+        workOrder.syncError,
+        workOrder.syncErrorMessage,
+      )}
     >
       <Button
         compact

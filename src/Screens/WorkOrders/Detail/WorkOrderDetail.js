@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Screen from '../../../Components/Screen';
 import { isUnfinished } from '../../../Domain/workOrderRules';
-import { useListWorkOrderConflictNoticesQuery } from '../../../Store/workOrderEndpoints';
+import { useListConflictNoticesQuery } from '../../../Store/workOrderEndpoints';
 import useWorkOrderPhotos from '../useWorkOrderPhotos';
 import WorkOrderPhotosCard from '../WorkOrderPhotosCard';
 import CommentsCard from './CommentsCard';
@@ -16,7 +16,7 @@ const WorkOrderDetail = ({ workOrder }) => {
   const workOrderId = workOrder.id;
   const isEditable = isUnfinished(workOrder.status);
   const { photos, addPhotos } = useWorkOrderPhotos(workOrderId);
-  const { data: conflictNotices = [] } = useListWorkOrderConflictNoticesQuery({
+  const { data: conflictNotices = [] } = useListConflictNoticesQuery({
     workOrderId,
   });
   const editAction = {

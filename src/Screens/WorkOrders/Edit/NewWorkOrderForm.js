@@ -4,6 +4,7 @@ import Notice from '../../../Components/Notice';
 import { toFormValues, toWorkOrderFields } from '../../../Domain/workOrderForm';
 import { useCreateWorkOrderMutation } from '../../../Store/workOrderEndpoints';
 import { createId } from '../../../Utils/createId';
+import { showSuccessToast } from '../../../Utils/toast';
 import SourcePhotosField from './SourcePhotosField';
 import WorkOrderForm from './WorkOrderForm';
 
@@ -17,6 +18,12 @@ const NewWorkOrderForm = ({ prefill = {} }) => {
   // One id for the life of the form makes a repeated save idempotent.
   const [id] = useState(createId);
   const [createWorkOrder] = useCreateWorkOrderMutation();
+
+  const handleSaved = () => {
+    // The list opens on Assigned to me, which hides an order for someone else or for nobody.
+    showSuccessToast("Saved. It's listed under Open in Work Orders.");
+    navigation.replace('WorkOrderDetail', { workOrderId: id });
+  };
 
   return (
     <WorkOrderForm
@@ -34,7 +41,7 @@ const NewWorkOrderForm = ({ prefill = {} }) => {
       onSave={values =>
         createWorkOrder({ ...prefill, ...toWorkOrderFields(values), id })
       }
-      onSaved={() => navigation.replace('WorkOrderDetail', { workOrderId: id })}
+      onSaved={handleSaved}
     >
       {prefill.photoIds?.length > 0 && (
         <SourcePhotosField photoIds={prefill.photoIds} />

@@ -56,6 +56,7 @@ export const describeEmptyList = ({
     return { ...EMPTY_STATE_BY_FILTER[filter], action };
   }
   return {
+    compact: true,
     icon: 'search-outline',
     title: 'No matches in this filter',
     message: `Your search found ${formatCount(totalCount, 'other work order')}.`,

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Has VoiceOver read each new `message`, because iOS ignores `aria-live` and `role="alert"`. */
-const useErrorAnnouncement = message => {
+const useVoiceOverAnnouncement = message => {
   useEffect(() => {
     if (message && Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, {
@@ -12,4 +12,4 @@ const useErrorAnnouncement = message => {
   }, [message]);
 };
 
-export default useErrorAnnouncement;
+export default useVoiceOverAnnouncement;

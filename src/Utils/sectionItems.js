@@ -1,3 +1,7 @@
+/** Returns `items` below a heading, or no heading if there are none. */
+export const prependHeading = (title, items) =>
+  items.length > 0 ? [{ key: title, type: 'heading', title }, ...items] : [];
+
 /** Flattens a section into FlashList items: a heading, then one item of `type` for each record. */
 export const buildSectionItems = (title, type, records) => {
   const rows = records.map((record, index) => ({
@@ -7,8 +11,7 @@ export const buildSectionItems = (title, type, records) => {
     isFirst: index === 0,
     isLast: index === records.length - 1,
   }));
-  const heading = { key: title, type: 'heading', title };
-  return rows.length > 0 ? [heading, ...rows] : [];
+  return prependHeading(title, rows);
 };
 
 export const getItemKey = item => item.key;
