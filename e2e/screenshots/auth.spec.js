@@ -77,6 +77,8 @@ test('first sync, failed', async ({ openPhone }) => {
   await getButton(phone, 'Retry').waitFor();
 
   await captureScreen(phone, 'first-sync-failed');
+  await goOffline(phone);
+  await captureScreen(phone, 'first-sync-offline');
 });
 
 test('expired session', async ({ openPhone }) => {
@@ -95,17 +97,4 @@ test('expired session', async ({ openPhone }) => {
   await getButton(phone, 'Continue sync').click();
   await phone.getByText('Wrong password').waitFor();
   await captureScreen(phone, 'session-expired-wrong-password');
-});
-
-test('recovery', async ({ openPhone }) => {
-  const phone = await openPhone({
-    configurePlatform: platform => {
-      platform.database.open = () =>
-        Promise.reject(new Error('unable to open database file'));
-    },
-  });
-
-  await getButton(phone, 'Try again').waitFor();
-
-  await captureScreen(phone, 'recovery');
 });

@@ -26,8 +26,8 @@ import {
   LONG_QUESTION,
   LONG_TEXT_SITE,
   openInspectorPhone,
-  repeatToLength,
 } from './inspectionSite';
+import { repeatToLength } from './repeatToLength';
 
 const startFireCheck = async openPhone => {
   const phone = await openInspectorPhone(
@@ -169,8 +169,32 @@ test('inspection with the longest text', async ({ openPhone }) => {
   await completeInspection(phone);
   await captureScreen(phone, 'inspection-result-longest-text');
 
+  await getButton(phone, 'View answers').click();
+  await captureScreen(phone, 'inspection-answers-longest-text');
+
+  await getButton(phone, 'Back').click();
   await leaveResult(phone);
   await startInspection(phone, LONG_CHECK);
   await leaveForm(phone);
   await captureScreen(phone, 'inspection-list-longest-text');
+
+  await getButton(phone, 'New inspection').click();
+  await captureScreen(phone, 'inspection-template-picker-longest-text');
+});
+
+test('inspection that is no longer on the phone', async ({ openPhone }) => {
+  const phone = await openInspectorPhone(
+    openPhone,
+    await createInspectionSite(),
+  );
+  await chooseTemplate(phone, FIRE_CHECK.templateName);
+  await setQueryFault(phone, {
+    effect: 'empty',
+    sqlText: 'previousScorePercent',
+  });
+
+  await phone.getByRole('button', { name: FIRE_CHECK.accountName }).click();
+  await getButton(phone, 'Go back').waitFor();
+
+  await captureScreen(phone, 'inspection-form-missing');
 });

@@ -2,6 +2,7 @@ import { createTestSite } from '../../dev/testing/testSite';
 import { addNote, answerQuestion } from '../steps/inspections';
 import { installQueryFaults } from '../steps/queryFaults';
 import { signIn } from '../steps/shell';
+import { repeatToLength } from './repeatToLength';
 
 export const EXIT_SIGNS = 'Are all exit signs lit?';
 
@@ -70,9 +71,6 @@ const OTHER_TEMPLATES = [
     },
   ],
 }));
-
-export const repeatToLength = (text, length) =>
-  text.repeat(length).slice(0, length).trim();
 
 export const LONG_QUESTION = repeatToLength(
   'Are all food contact surfaces washed, rinsed and sanitised after each use? ',

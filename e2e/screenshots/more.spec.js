@@ -60,6 +60,11 @@ test('sign-out guard', async ({ openPhone }) => {
     accountName: 'Lakeview High School',
   });
   await leaveForm(phone);
+  await openTab(phone, 'More');
+  await getButton(phone, 'Sign out').click();
+  await captureScreen(phone, 'sign-out-guard-draft');
+  await getButton(phone, 'Cancel').click();
+
   for (const title of ['Loose handrail', 'Blocked drain']) {
     await createWorkOrder(phone, { title });
     await getButton(phone, 'Back').click();

@@ -1,5 +1,12 @@
-import { addPhoto, getThumbnails, takePhoto } from '../steps/photos';
+import {
+  addPhoto,
+  choosePhotos,
+  getThumbnails,
+  takePhoto,
+} from '../steps/photos';
+import { setQueryFault } from '../steps/queryFaults';
 import { getButton, signIn } from '../steps/shell';
+import { failRequests, holdRequests, SERVER_ERROR } from '../steps/siteFaults';
 import { createWorkOrder, openWorkOrder } from '../steps/workOrders';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
@@ -32,6 +39,28 @@ test('photo source sheet', async ({ openPhone }) => {
 
   await reopenSheet({ cameraStatus: 'granted', storageLevel: 'low' });
   await captureScreen(phone, 'photo-sheet-low-storage');
+
+  await reopenSheet({ cameraStatus: 'unavailable', storageLevel: 'ample' });
+  await captureScreen(phone, 'photo-sheet-no-camera');
+});
+
+test('photos that are saving, and fail to upload', async ({ openPhone }) => {
+  const { site, phone } = await openTechnicianPhone(openPhone);
+  await failRequests(phone, `${site.url}/photos`, SERVER_ERROR);
+  await openWorkOrder(phone, LEAK_TITLE);
+  await setQueryFault(phone, { effect: 'delay', sqlText: 'INTO photos' });
+
+  await getButton(phone, 'Add photo').click();
+  await choosePhotos(phone, 10);
+  await phone.getByText('Saving photo 1 of 10').waitFor();
+  await captureScreen(phone, 'photo-sheet-saving');
+
+  await setQueryFault(phone, {});
+  await getButton(
+    phone,
+    'Photo 10 of 10, Upload failed',
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'photo-thumbnails-full-upload-failed');
 });
 
 test('photo viewer', async ({ openPhone }) => {
@@ -68,4 +97,24 @@ test("another person's photo that is not on the phone", async ({
   await updateDeviceSettings(phone, { connectionType: 'wifi' });
   await getButton(phone, 'Try again').waitFor();
   await captureScreen(phone, 'photo-viewer-error');
+
+  await holdRequests(phone, `${site.url}/photos/*`);
+  await getButton(phone, 'Try again').click();
+  await captureScreen(phone, 'photo-viewer-loading');
+});
+
+test('photo whose file is damaged', async ({ openPhone }) => {
+  const { phone } = await openTechnicianPhone(openPhone);
+  await goOffline(phone);
+  await openWorkOrder(phone, LEAK_TITLE);
+  await phone.evaluate(() => {
+    window.previewPlatform.fileStorage.getFileUri = () => 'data:image/jpeg,';
+  });
+
+  await addPhoto(phone);
+  await phone.getByText('Damaged').waitFor();
+  await captureScreen(phone, 'photo-thumbnail-damaged');
+
+  await getThumbnails(phone).click();
+  await captureScreen(phone, 'photo-viewer-damaged');
 });

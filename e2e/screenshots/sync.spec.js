@@ -12,6 +12,7 @@ import {
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { goOffline, goOnline } from '../support/phone';
+import { repeatToLength } from './repeatToLength';
 
 const EDITED_TITLE = 'Boiler 2 pressure valve is weeping';
 const PHOTOGRAPHED_TITLE = 'Door closer slams in room 114';
@@ -120,4 +121,41 @@ test('sync, loading and error', async ({ openPhone }) => {
   await setQueryFault(phone, { effect: 'fail', sqlText });
   await getButton(phone, 'Try again').waitFor();
   await captureScreen(phone, 'sync-error');
+});
+
+test('sync history, loading, error and empty', async ({ openPhone }) => {
+  const site = await createTestSite();
+  const phone = await openPhone({ configurePlatform: installQueryFaults });
+  await signIn(phone, site.getLogin());
+  await syncNow(phone);
+  const sqlText = 'FROM syncLogs ORDER BY';
+
+  await setQueryFault(phone, { effect: 'delay', sqlText });
+  await getButton(phone, 'Sync history').click();
+  await captureScreen(phone, 'sync-history-loading');
+  await setQueryFault(phone, { effect: 'fail', sqlText });
+  await getButton(phone, 'Try again').waitFor();
+  await captureScreen(phone, 'sync-history-error');
+  await setQueryFault(phone, { effect: 'empty', sqlText });
+  await getButton(phone, 'Try again').click();
+  await phone.getByText('No syncs yet').waitFor();
+  await captureScreen(phone, 'sync-history-empty');
+});
+
+test('sync, with the longest text', async ({ openPhone }) => {
+  const site = await createTestSite();
+  const phone = await openPhone();
+  await signIn(phone, site.getLogin());
+  await failRequests(phone, `${site.url}/workorders`, {
+    status: 422,
+    code: 'validation_failed',
+    message: 'The account is closed and takes no new work orders.',
+  });
+
+  await createWorkOrder(phone, { title: repeatToLength(`${NEW_TITLE} `, 120) });
+  await getButton(phone, 'Retry').waitFor();
+  await captureScreen(phone, 'work-order-detail-rejected');
+  await getButton(phone, 'Back').click();
+  await openTab(phone, 'Sync');
+  await captureScreen(phone, 'sync-longest-text');
 });

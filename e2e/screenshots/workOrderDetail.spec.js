@@ -1,6 +1,7 @@
 import { addPhoto } from '../steps/photos';
 import { setQueryFault } from '../steps/queryFaults';
 import { getButton } from '../steps/shell';
+import { failRequests, SERVER_ERROR } from '../steps/siteFaults';
 import {
   addComment,
   closeWorkOrder,
@@ -51,7 +52,7 @@ test('work order detail from open to closed', async ({ openPhone }) => {
   await captureScreen(phone, 'work-order-detail-closed');
 });
 
-test('work order detail loading and failed', async ({ openPhone }) => {
+test('work order detail loading, failed and missing', async ({ openPhone }) => {
   const { phone } = await openTechnicianPhone(openPhone);
   await openWorkOrderList(phone);
   await setQueryFault(phone, { effect: 'delay', sqlText: 'accountAddress' });
@@ -61,13 +62,29 @@ test('work order detail loading and failed', async ({ openPhone }) => {
   await setQueryFault(phone, { effect: 'fail', sqlText: 'accountAddress' });
   await getButton(phone, 'Try again').waitFor();
   await captureScreen(phone, 'work-order-detail-error');
+
+  await setQueryFault(phone, { effect: 'empty', sqlText: 'accountAddress' });
+  await getButton(phone, 'Try again').click();
+  await getButton(phone, 'Go back').waitFor();
+  await captureScreen(phone, 'work-order-detail-missing');
+});
+
+test('work order whose comments fail to load', async ({ openPhone }) => {
+  const { phone } = await openTechnicianPhone(openPhone);
+  await setQueryFault(phone, {
+    effect: 'fail',
+    sqlText: 'FROM comments LEFT JOIN',
+  });
+
+  await openWorkOrder(phone, LEAK_TITLE);
+  await phone.getByText("Couldn't load the comments").scrollIntoViewIfNeeded();
+
+  await captureScreen(phone, 'work-order-detail-comments-error');
 });
 
 test('work order with a failed upload', async ({ openPhone }) => {
   const { site, phone } = await openTechnicianPhone(openPhone);
-  await phone.route(`${site.url}/workorders`, route =>
-    route.fulfill({ status: 500, json: { code: 'server_error', message: '' } }),
-  );
+  await failRequests(phone, `${site.url}/workorders`, SERVER_ERROR);
   await openWorkOrder(phone, LEAK_TITLE);
   await getButton(phone, 'Start').click();
   await getButton(phone, 'Retry').waitFor();
@@ -96,6 +113,10 @@ test('work order with a conflict', async ({ openPhone }) => {
   await getButton(phone, 'Apply mine').waitFor();
   await captureScreen(phone, 'work-order-detail-conflict');
 
+  await getButton(phone, 'Dismiss').click();
+  await captureScreen(phone, 'work-order-detail-conflict-dismiss');
+
+  await getButton(phone, 'Cancel').click();
   await getButton(phone, 'Back').click();
   await captureScreen(phone, 'work-order-list-conflict');
 });

@@ -4,6 +4,7 @@ import {
   startInspection,
 } from '../steps/inspections';
 import { addPhoto } from '../steps/photos';
+import { setQueryFault } from '../steps/queryFaults';
 import { getButton, openTab } from '../steps/shell';
 import { getTextField, openWorkOrder } from '../steps/workOrders';
 import { captureScreen } from '../support/capture';
@@ -13,8 +14,8 @@ import { LEAK_TITLE, openTechnicianPhone } from './workOrderSite';
 const chooseOption = (phone, name) =>
   phone.getByRole('radio', { name }).click();
 
-const openNewWorkOrderForm = async openPhone => {
-  const { phone } = await openTechnicianPhone(openPhone, {});
+const openNewWorkOrderForm = async (openPhone, siteContent = {}) => {
+  const { phone } = await openTechnicianPhone(openPhone, siteContent);
   await openTab(phone, 'Work Orders');
   await getButton(phone, 'New work order').click();
   return phone;
@@ -24,6 +25,8 @@ test('new work order with errors and unsaved changes', async ({
   openPhone,
 }) => {
   const phone = await openNewWorkOrderForm(openPhone);
+  await captureScreen(phone, 'work-order-edit-empty');
+
   await getButton(phone, 'Save').click();
   await captureScreen(phone, 'work-order-edit-errors');
 
@@ -46,6 +49,10 @@ test('new work order with its sheets', async ({ openPhone }) => {
   await getButton(phone, /^Assigned to,/).click();
   await captureScreen(phone, 'work-order-edit-assignee-sheet');
 
+  await phone.getByLabel('Search people and groups').fill('roofing');
+  await captureScreen(phone, 'work-order-edit-assignee-sheet-no-match');
+
+  await getButton(phone, 'Clear search').click();
   await chooseOption(phone, 'Electrical');
   await getButton(phone, /^Due date,/).click();
   await getButton(phone, 'Next week').click();
@@ -53,6 +60,24 @@ test('new work order with its sheets', async ({ openPhone }) => {
 
   await getButton(phone, /^Due date,/).click();
   await captureScreen(phone, 'work-order-edit-calendar');
+});
+
+test('account sheet, loading, failed and empty', async ({ openPhone }) => {
+  const phone = await openNewWorkOrderForm(openPhone, { accounts: [] });
+  const sqlText = 'FROM accounts';
+
+  await setQueryFault(phone, { effect: 'delay', sqlText });
+  await getButton(phone, /^Account,/).click();
+  await captureScreen(phone, 'work-order-edit-account-sheet-loading');
+
+  await setQueryFault(phone, { effect: 'fail', sqlText });
+  await getButton(phone, 'Try again').waitFor();
+  await captureScreen(phone, 'work-order-edit-account-sheet-error');
+
+  await setQueryFault(phone, {});
+  await getButton(phone, 'Try again').click();
+  await phone.getByText('No accounts yet').waitFor();
+  await captureScreen(phone, 'work-order-edit-account-sheet-empty');
 });
 
 test('new work order from a failed answer', async ({ openPhone }) => {

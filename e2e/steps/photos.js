@@ -4,12 +4,22 @@ import { getButton } from './shell';
 export const getThumbnails = container =>
   container.getByRole('button', { name: /^Photo \d+ of \d+/ });
 
-/** Presses "Take photo" in the open sheet, and has the camera return `file`. */
-export const takePhoto = async (page, file = SAMPLE_PHOTO_PATH) => {
+const pickFiles = async (page, sourceName, files) => {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Take photo').click();
-  await (await fileChooser).setFiles(file);
+  await getButton(page, sourceName).click();
+  await (await fileChooser).setFiles(files);
 };
+
+/** Presses "Take photo" in the open sheet, and has the camera return `file`. */
+export const takePhoto = (page, file = SAMPLE_PHOTO_PATH) =>
+  pickFiles(page, 'Take photo', file);
+
+export const choosePhotos = (page, photoCount) =>
+  pickFiles(
+    page,
+    'Choose from gallery',
+    Array(photoCount).fill(SAMPLE_PHOTO_PATH),
+  );
 
 /** Takes one photo for the owner whose "Add photo" button is in `container`. */
 export const addPhoto = async (page, container = page) => {

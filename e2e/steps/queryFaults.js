@@ -15,6 +15,9 @@ export const installQueryFaults = platform => {
         if (hasFault('fail')) {
           throw new Error('disk I/O error');
         }
+        if (hasFault('empty')) {
+          return method === 'getAllAsync' ? [] : null;
+        }
         return runQuery(sql, parameters);
       };
     }
@@ -22,7 +25,7 @@ export const installQueryFaults = platform => {
   };
 };
 
-/** `effect` is 'delay' or 'fail', and applies to queries that contain `sqlText` until the next call. */
+/** `effect` is 'delay', 'fail' or 'empty', and applies to queries that contain `sqlText` until the next call. */
 export const setQueryFault = (page, { effect, sqlText }) =>
   page.evaluate(
     queryFault => {

@@ -14,30 +14,30 @@ const PHONE_VIEWPORTS = [
 const TABLET_VIEWPORT = { width: 820, height: 1100 };
 const LAYOUT_DELAY_MS = 350;
 
-const writeAppScreenshot = async (page, name, variant) => {
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.screenshot({
-    path: `${OUTPUT_DIRECTORY}/app/${name}.${variant}.${page.viewportSize().width}.png`,
-  });
+const writeAppScreenshots = async (page, name, variant) => {
+  for (const viewport of PHONE_VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/app/${name}.${variant}.${viewport.width}.png`,
+    });
+  }
 };
 
 /**
- * Writes the app's current screen in dark and light, at 320 and 390 wide, and with large text.
+ * Writes the app's current screen in dark, in light and with large text, each at 320 and 390 wide.
  * Low contrast, an unlabelled control or a small touch target fails the test.
  */
 export const captureScreen = async (page, name) => {
   // The last combination is the default one, so the page is left as it was.
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    for (const viewport of PHONE_VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      await writeAppScreenshot(page, name, colorScheme);
-    }
+    await writeAppScreenshots(page, name, colorScheme);
     expect.soft(await findContrastAndLabelViolations(page), name).toEqual([]);
   }
   expect.soft(await findSmallTouchTargets(page), name).toEqual([]);
   await runWithLargeText(page, () =>
-    writeAppScreenshot(page, name, 'large-text'),
+    writeAppScreenshots(page, name, 'large-text'),
   );
 };
 

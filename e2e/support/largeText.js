@@ -24,16 +24,21 @@ const scaleRenderedText = fontScale => {
   };
 };
 
-/**
- * Runs `operation` with the rendered text scaled as a phone's 200% setting would scale it.
- * Layouts that switch on `fontScale` do not switch, because a browser always reports 1.
- */
+const setFontScale = (page, fontScale) =>
+  page.evaluate(async scale => {
+    window.setFontScale(scale);
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
+
+/** Runs `operation` with the layout and the rendered text scaled as a phone's 200% setting would scale them. */
 export const runWithLargeText = async (page, operation) => {
   await exposeNativeProps(page);
+  await setFontScale(page, FONT_SCALE);
   const restoreHandle = await page.evaluateHandle(
     scaleRenderedText,
     FONT_SCALE,
   );
   await operation();
   await restoreHandle.evaluate(restoreText => restoreText());
+  await setFontScale(page, 1);
 };

@@ -1,0 +1,2 @@
+export const repeatToLength = (text, length) =>
+  text.repeat(length).slice(0, length).trim();
