@@ -19,10 +19,12 @@ const FONTS = {
 };
 
 // A phone draws no scrollbar tracks or focus outlines, and its multiline inputs grow with their text.
+// It also keeps the layout of a covered screen, which react-native-screens removes in a browser.
 const PHONE_STYLES = `
   * { scrollbar-width: none }
   input, textarea { outline: none }
-  textarea { field-sizing: content }`;
+  textarea { field-sizing: content }
+  div[style*='display: none'] { display: flex !important; visibility: hidden }`;
 
 export const startApp = async () => {
   const styleSheet = new CSSStyleSheet();
