@@ -22,7 +22,7 @@
       {% call lists.table(["To", "About", "Delivery", ""], "Notices") %}
         {% for notice in page.items %}
           <tr>
-            <td class="title-cell">
+            <td>
               <div class="row-between">
                 {{ ui.icon_tile("mail" if notice.channel == "email" else "chatbubble") }}
                 <div class="grow">
