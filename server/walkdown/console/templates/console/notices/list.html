@@ -37,7 +37,7 @@
               {% else %}
                 <a class="text-link line-clamp" href="{{ records.work_order_url(notice.work_order_id) }}">{{ notice.work_order.display_number }} {{ notice.work_order.title }}</a>
               {% endif %}
-              <span class="caption">{{ (notice.inspection or notice.work_order).account.name|truncate(80) }} <span class="nowrap">· {{ notice.completed_at|day }}</span></span>
+              <span class="caption">{{ (notice.inspection or notice.work_order).account.name|truncate(80) }}, <span class="nowrap">{{ notice.completed_at|day }}</span></span>
             </td>
             <td class="delivery">
               <div class="row">
