@@ -14,6 +14,7 @@ import {
 import { addPhoto } from '../steps/photos';
 import { setQueryFault } from '../steps/queryFaults';
 import { getButton, syncNow } from '../steps/shell';
+import { failRequests, SERVER_ERROR } from '../steps/siteFaults';
 import { captureScreen } from '../support/capture';
 import { test } from '../support/fixtures';
 import { goOffline } from '../support/phone';
@@ -138,9 +139,7 @@ test('inspection that loads, fails to load and is not scored', async ({
   await getButton(phone, 'Try again').click();
   await answerQuestion(phone, 'Overall condition', 'N/A');
   await captureScreen(phone, 'inspection-form-one-section');
-  await phone.route('**/inspections', route =>
-    route.fulfill({ status: 503, json: { code: 'server_error' } }),
-  );
+  await failRequests(phone, '**/inspections', SERVER_ERROR);
   await completeInspection(phone);
   await phone.getByText("This inspection hasn't reached the site").waitFor();
   await captureScreen(phone, 'inspection-result-not-scored-upload-failed');

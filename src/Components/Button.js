@@ -1,6 +1,12 @@
 import { makeStyles } from '@rneui/themed';
 import useSingleFlight from '../Hooks/useSingleFlight';
-import { radius, REDUCED_MAX_FONT_SCALE, size, spacing } from '../Theme/tokens';
+import {
+  DISABLED_OPACITY,
+  radius,
+  REDUCED_MAX_FONT_SCALE,
+  size,
+  spacing,
+} from '../Theme/tokens';
 import Icon from './Icon';
 import Spinner from './Spinner';
 import Text from './Text';
@@ -86,7 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
   danger: { backgroundColor: colors.error },
   link: { minHeight: 36, gap: 6, paddingHorizontal: 0 },
   grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   title: { flexShrink: 1 },
 }));
 

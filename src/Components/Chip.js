@@ -48,7 +48,6 @@ const useStyles = makeStyles(({ colors }) => ({
   chip: {
     minHeight: 36,
     minWidth: size.touchTarget,
-    maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

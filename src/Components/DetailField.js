@@ -1,9 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsLargeText from '../Hooks/useIsLargeText';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const MAX_HALF_ROW_CHARACTER_COUNT = 40;
-const MAX_HALF_ROW_FONT_SCALE = 1.3;
 
 /** With `fitContent`, a long value moves to its own row rather than wrap within half a row. */
 const DetailField = ({
@@ -14,10 +14,9 @@ const DetailField = ({
   fitContent = false,
   style,
 }) => {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const needsFullRow =
-    fontScale > MAX_HALF_ROW_FONT_SCALE ||
-    value?.length > MAX_HALF_ROW_CHARACTER_COUNT;
+    isLargeText || value?.length > MAX_HALF_ROW_CHARACTER_COUNT;
   const Container = onPress ? Touchable : View;
 
   return (

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../Theme/tokens';
+import { BAR_MAX_FONT_SCALE, spacing } from '../Theme/tokens';
 import FieldError from './FieldError';
 import Text from './Text';
 
@@ -40,6 +40,7 @@ const Field = ({
           <Text
             variant="caption"
             color={isOverLimit ? 'error' : 'textSecondary'}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {counter}
           </Text>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { size } from '../Theme/tokens';
+import { DISABLED_OPACITY, size } from '../Theme/tokens';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });
 
 export default IconButton;

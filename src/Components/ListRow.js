@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
-import { radius, spacing } from '../Theme/tokens';
+import useIsLargeText from '../Hooks/useIsLargeText';
+import { DISABLED_OPACITY, radius, spacing } from '../Theme/tokens';
 import Divider from './Divider';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -17,6 +18,7 @@ const ListRow = ({
   value,
   trailing,
   onPress,
+  disabled,
   isSelected,
   showChevron = Boolean(onPress) && isSelected === undefined,
   isFirst = true,
@@ -26,6 +28,7 @@ const ListRow = ({
   ...accessibilityProps
 }) => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const Row = onPress ? Touchable : View;
   const radioProps =
     isSelected === undefined
@@ -43,11 +46,12 @@ const ListRow = ({
     >
       <Row
         onPress={onPress}
-        style={styles.row}
+        disabled={disabled}
+        style={[styles.row, disabled && styles.disabled]}
         {...radioProps}
         {...accessibilityProps}
       >
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && !isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.content}>
           <View style={styles.titleLine}>
             <Text variant="label" color={titleColor} style={styles.title}>
@@ -100,6 +104,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.card,
     paddingVertical: 9,
   },
+  disabled: { opacity: DISABLED_OPACITY },
   content: { flex: 1 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   title: { flexGrow: 1, flexShrink: 1 },

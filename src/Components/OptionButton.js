@@ -1,5 +1,5 @@
 import { makeStyles, useTheme } from '@rneui/themed';
-import { radius, size, spacing } from '../Theme/tokens';
+import { radius, REDUCED_MAX_FONT_SCALE, size, spacing } from '../Theme/tokens';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -45,6 +45,7 @@ const OptionButton = ({
       <Text
         variant="label"
         color={isSelected ? tone : 'text'}
+        maxFontSizeMultiplier={vertical ? undefined : REDUCED_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../Theme/tokens';
+import { REDUCED_MAX_FONT_SCALE, spacing } from '../Theme/tokens';
 import OptionButton from './OptionButton';
 
 // The number of characters, at the default text size, that fit in one row of buttons 320 points wide.
@@ -16,13 +16,14 @@ const OptionButtons = ({
   ...accessibilityProps
 }) => {
   const { fontScale } = useWindowDimensions();
+  const rowFontScale = Math.min(fontScale, REDUCED_MAX_FONT_SCALE);
   const columnCount = options.length + (hasEmptyColumn ? 1 : 0);
   const maxLabelLength = Math.max(
     ...options.map(option => option.label.length),
   );
   const isStacked =
     vertical ||
-    maxLabelLength * columnCount * fontScale > MAX_ROW_CHARACTER_COUNT;
+    maxLabelLength * columnCount * rowFontScale > MAX_ROW_CHARACTER_COUNT;
 
   return (
     <View

@@ -1,6 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet } from 'react-native';
-import { raisedShadow, spacing } from '../Theme/tokens';
+import { raisedShadow, REDUCED_MAX_FONT_SCALE, spacing } from '../Theme/tokens';
 import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
@@ -21,7 +21,11 @@ const ToastCard = ({ type, message, isVisible }) => {
       style={[styles.toast, { borderColor: theme.colors[icon.color] }]}
     >
       <Icon {...icon} size={24} />
-      <Text variant="fieldLabel" style={styles.message}>
+      <Text
+        variant="fieldLabel"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
     </Card>

@@ -12,6 +12,8 @@ export const radius = { tag: 6, input: 10, card: 12, sheet: 20, pill: 999 };
 
 export const size = { control: 50, touchTarget: 48 };
 
+export const DISABLED_OPACITY = 0.45;
+
 export const raisedShadow = '0 4px 12px rgba(8, 16, 28, 0.24)';
 
 // Each weight is its own family, because Android does not match `fontWeight` to font assets.
@@ -49,7 +51,7 @@ export const typography = {
 
 export const MAX_FONT_SCALE = 2;
 
-// Limits the scaling of titles, chips and buttons in a row, whose words would otherwise not fit at 320 wide.
+// Limits the scaling of titles and of text that shares a row, whose words would otherwise not fit at 320 wide.
 export const REDUCED_MAX_FONT_SCALE = 1.5;
 
 // Limits text scaling in bars that never scroll, so that large text leaves room for the content.

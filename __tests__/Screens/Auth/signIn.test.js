@@ -54,7 +54,7 @@ test('a pasted URL in upper case signs in', async () => {
   expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
 });
 
-test('a wrong password is reported and the typed values stay', async () => {
+test('a wrong password is reported', async () => {
   const { proxy } = await showProxiedSignIn();
 
   await submitSignIn({ ...proxy.getLogin(), password: 'not the password' });
@@ -62,6 +62,14 @@ test('a wrong password is reported and the typed values stay', async () => {
   expect(await findOnlyError()).toHaveTextContent(
     /Wrong user name or password/,
   );
+});
+
+test('the typed values stay after a wrong password', async () => {
+  const { proxy } = await showProxiedSignIn();
+
+  await submitSignIn({ ...proxy.getLogin(), password: 'not the password' });
+
+  await findOnlyError();
   expect(screen.getByLabelText('Host name')).toHaveDisplayValue(proxy.hostName);
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(
     'not the password',

@@ -35,7 +35,16 @@ const signOutWithUnsyncedWork = async () => {
   await confirmSignOut();
 };
 
-test('with nothing unsynced it needs no typing and revokes the login', async () => {
+test('with nothing unsynced it needs no typed confirmation', async () => {
+  await showProxiedHome();
+
+  await openSignOutSheet();
+
+  await screen.findByText(/^Nothing is waiting to upload/);
+  expect(getSignOutButton()).toBeEnabled();
+});
+
+test('it revokes the login on the site', async () => {
   const { proxy } = await showProxiedHome();
 
   await openSignOutSheet();

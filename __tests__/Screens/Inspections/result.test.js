@@ -52,12 +52,17 @@ test('the confirmation counts the optional questions that are blank', async () =
   ).toBeOnTheScreen();
 });
 
-test('the result shows the section score and the outcome counts', async () => {
+test('the result shows the score of each section', async () => {
   await completeWithFailure();
 
   expect(
     screen.getByRole('button', { name: 'General, 60.0%' }),
   ).toBeOnTheScreen();
+});
+
+test('the result counts the passed and the failed answers', async () => {
+  await completeWithFailure();
+
   expect(screen.getByText('1 passed')).toBeOnTheScreen();
   expect(screen.getByText('1 failed')).toBeOnTheScreen();
 });

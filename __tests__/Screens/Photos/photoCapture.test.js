@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_PHOTO_BYTES } from '../../../dev/fakes/fakePhotoPicker';
 import {
   addPhoto,
@@ -77,6 +77,16 @@ test('keeps the readable photos of a selection with a damaged one', async () => 
   expect(await screen.findByText('2 of 3 photos added')).toBeOnTheScreen();
   await pressButton('Cancel');
   await waitForThumbnailCount(2);
+});
+
+test('disables the sources while a photo is saved', async () => {
+  const resumeWrites = platform.database.pauseWrites();
+
+  await pickFiles('Choose from gallery', [SAMPLE_PHOTO_BYTES]);
+
+  await screen.findByText('Saving photo');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  await act(async () => resumeWrites());
 });
 
 test('offers another source after the picker is cancelled', async () => {

@@ -15,6 +15,7 @@ const describeProgress = ({ photoNumber, totalCount }) =>
 const PhotoSourceSheet = ({ capture }) => {
   const { failure, progress } = capture;
   const { cameraAccess, isStorageLow } = capture.conditions;
+  const isSaving = progress !== null;
   const cameraMessage = CAMERA_ACCESS_MESSAGES[cameraAccess];
   const isSettingsLinkVisible =
     isCameraRefused(cameraAccess) || failure?.code === 'permission_denied';
@@ -53,12 +54,14 @@ const PhotoSourceSheet = ({ capture }) => {
           <ListRow
             icon="camera-outline"
             title="Take photo"
+            disabled={isSaving}
             onPress={capture.takePhoto}
           />
         )}
         <ListRow
           icon="images-outline"
           title="Choose from gallery"
+          disabled={isSaving}
           onPress={capture.choosePhotos}
         />
         {isSettingsLinkVisible && (
@@ -72,8 +75,8 @@ const PhotoSourceSheet = ({ capture }) => {
       </RowGroup>
       <Button
         variant="secondary"
-        title={progress ? describeProgress(progress) : 'Cancel'}
-        loading={progress !== null}
+        title={isSaving ? describeProgress(progress) : 'Cancel'}
+        loading={isSaving}
         onPress={capture.cancelCapture}
       />
     </BottomSheet>

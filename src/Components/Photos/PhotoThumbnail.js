@@ -47,7 +47,7 @@ const PhotoThumbnail = ({ photo, label, isUploadStateVisible, onPress }) => {
           </Text>
         </>
       )}
-      {badge && (
+      {badge && !placeholder && (
         <IconTile
           round
           icon={badge.icon}

@@ -5,7 +5,7 @@ import Footnote from '../../Components/Footnote';
 import FormScrollView from '../../Components/FormScrollView';
 import Logo from '../../Components/Logo';
 import Text from '../../Components/Text';
-import { spacing } from '../../Theme/tokens';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../Theme/tokens';
 import SignInForm from './SignInForm';
 
 const FORM_OVERLAP = 60;
@@ -28,7 +28,11 @@ const SignInScreen = () => {
           <Text variant="display" color="onHeader" style={styles.productName}>
             Walkdown
           </Text>
-          <Text color="onHeaderSecondary" align="center">
+          <Text
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            align="center"
+          >
             Inspections and work orders, anywhere
           </Text>
         </View>

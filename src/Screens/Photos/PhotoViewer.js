@@ -3,6 +3,7 @@ import { useState } from 'react';
 import IconButton from '../../Components/IconButton';
 import SyncStateTag from '../../Components/SyncStateTag';
 import { canRemovePhoto } from '../../Domain/photoRules';
+import { BAR_MAX_FONT_SCALE } from '../../Theme/tokens';
 import { formatDateTime } from '../../Utils/formatDate';
 import PhotoPager from './PhotoPager';
 import RemovePhotoButton from './RemovePhotoButton';
@@ -49,6 +50,7 @@ const PhotoViewer = ({
           />
           {isUploadStateVisible && (
             <SyncStateTag
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               plain
               {...SYNC_TAG_BY_UPLOAD_STATE[photo.uploadState]}
             />

@@ -26,7 +26,9 @@ const FailedRecordCard = ({ record, style }) => {
       <View style={styles.summary}>
         <IconTile icon="alert-circle-outline" tone="error" />
         <View style={styles.texts}>
-          <Text variant="label">{title}</Text>
+          <Text variant="label" numberOfLines={3}>
+            {title}
+          </Text>
           <Text variant="caption" color="error">
             {describeRecordError(record.syncError, record.syncErrorMessage)}
           </Text>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import ListRow from '../../Components/ListRow';
 import Text from '../../Components/Text';
+import { BAR_MAX_FONT_SCALE } from '../../Theme/tokens';
 import { formatDay, formatTime } from '../../Utils/formatDate';
 import { formatNumber } from '../../Utils/formatNumber';
 
@@ -44,10 +45,19 @@ const SyncLogRow = ({ syncLog, ...rowProps }) => (
     subtitle={describeSyncLog(syncLog)}
     trailing={
       <View>
-        <Text variant="captionStrong" align="right">
+        <Text
+          variant="captionStrong"
+          align="right"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {formatTime(syncLog.startedAt)}
         </Text>
-        <Text variant="caption" color="textSecondary" align="right">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        >
           {formatDay(syncLog.startedAt)}
         </Text>
       </View>

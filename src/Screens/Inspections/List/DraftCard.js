@@ -4,12 +4,14 @@ import IconButton from '../../../Components/IconButton';
 import ProgressBar from '../../../Components/ProgressBar';
 import Tag from '../../../Components/Tag';
 import Text from '../../../Components/Text';
+import useIsLargeText from '../../../Hooks/useIsLargeText';
 import { spacing } from '../../../Theme/tokens';
 import { describeDueDate, formatTimeAgo } from '../../../Utils/formatDate';
 import { formatProgress } from '../inspectionLabels';
 
 const DraftCard = ({ draft, onPress, onDiscardPress, style }) => {
   const { templateName, accountName, answeredCount, questionCount } = draft;
+  const isLargeText = useIsLargeText();
   const due = draft.dueDate && describeDueDate(draft.dueDate);
 
   // The discard button is the card's sibling, because screen readers skip a nested button.
@@ -20,7 +22,7 @@ const DraftCard = ({ draft, onPress, onDiscardPress, style }) => {
           <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
             {templateName}
           </Text>
-          <Tag label="Draft" tone="primary" />
+          {!isLargeText && <Tag label="Draft" tone="primary" />}
         </View>
         <View style={styles.details}>
           <Text color="textSecondary" numberOfLines={2}>

@@ -1,5 +1,6 @@
 import ListRow from '../../../Components/ListRow';
 import Text from '../../../Components/Text';
+import { REDUCED_MAX_FONT_SCALE } from '../../../Theme/tokens';
 import { describeDueDate } from '../../../Utils/formatDate';
 
 const URGENCY_TONES = {
@@ -23,7 +24,11 @@ const OccurrenceRow = ({ occurrence, ...rowProps }) => {
       subtitle={accountName}
       showChevron={false}
       trailing={
-        <Text variant="fieldLabel" color="primary">
+        <Text
+          variant="fieldLabel"
+          color="primary"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           Start
         </Text>
       }

@@ -21,7 +21,9 @@ const NewWorkOrderForm = ({ prefill = {} }) => {
 
   const handleSaved = () => {
     // The list opens on Assigned to me, which hides an order for someone else or for nobody.
-    showSuccessToast("Saved. It's listed under Open in Work Orders.");
+    if (!prefill.sourceInspectionId) {
+      showSuccessToast("Saved. It's listed under Open.");
+    }
     navigation.replace('WorkOrderDetail', { workOrderId: id });
   };
 

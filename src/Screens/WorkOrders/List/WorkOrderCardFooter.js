@@ -63,7 +63,12 @@ const WorkOrderCardFooter = ({ workOrder }) => {
 };
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   group: {
     flexGrow: 1,
     flexShrink: 1,
