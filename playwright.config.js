@@ -5,7 +5,6 @@ const { findChromium } = require('./e2e/support/findChromium');
 module.exports = defineConfig({
   globalSetup: './e2e/support/setupGlobal.js',
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   workers: Math.min(availableParallelism(), 3),
   reporter: 'list',
   timeout: 240_000,
