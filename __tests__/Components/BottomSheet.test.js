@@ -1,7 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import BottomSheet from '../../src/Components/BottomSheet';
 import Button from '../../src/Components/Button';
 import SheetHost from '../../src/Components/SheetHost';
@@ -57,6 +63,19 @@ test('screen readers announce the title of a sheet that opens', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Options',
   );
+});
+
+test('a sheet that the keyboard shrinks scrolls to its buttons', async () => {
+  await showSheet();
+  const scrollToEnd = jest.spyOn(ScrollView.prototype, 'scrollToEnd');
+  scrollToEnd.mockClear();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+  fireEvent(screen.getByText('Options'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 200 } },
+  });
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });
 
 test('a press on the backdrop closes the sheet', async () => {

@@ -29,6 +29,8 @@ const writeAppScreenshots = async (page, name, variant) => {
  * Low contrast, an unlabelled control or a small touch target fails the test.
  */
 export const captureScreen = async (page, name) => {
+  // A set-up step that creates a work order leaves this toast over the header.
+  await expect(page.getByText(/listed under Open/)).not.toBeInViewport();
   // The last combination is the default one, so the page is left as it was.
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
