@@ -10,17 +10,17 @@ import WorkOrderCardFooter from './WorkOrderCardFooter';
 const WorkOrderCard = ({ workOrder, onPress }) => (
   <Card onPress={onPress} style={styles.card}>
     <View style={styles.header}>
-      <View style={styles.tags}>
-        <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
-        {workOrder.number ? (
-          <Text variant="caption" color="textSecondary">
-            {workOrder.number}
-          </Text>
-        ) : (
-          <UnsyncedTag record={workOrder} />
-        )}
+      <Tag {...PRIORITY_APPEARANCE[workOrder.priority]} />
+      {workOrder.number ? (
+        <Text variant="caption" color="textSecondary">
+          {workOrder.number}
+        </Text>
+      ) : (
+        <UnsyncedTag record={workOrder} />
+      )}
+      <View style={styles.status}>
+        <Tag {...STATUS_APPEARANCE[workOrder.status]} />
       </View>
-      <Tag {...STATUS_APPEARANCE[workOrder.status]} />
     </View>
     <Text variant="cardTitle" numberOfLines={3}>
       {workOrder.title}
@@ -39,15 +39,14 @@ const WorkOrderCard = ({ workOrder, onPress }) => (
 
 const styles = StyleSheet.create({
   card: { gap: 6, marginBottom: spacing.gap },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
-  tags: {
-    flex: 1,
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  status: { marginLeft: 'auto' },
 });
 
 export default WorkOrderCard;
