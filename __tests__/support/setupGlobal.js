@@ -3,12 +3,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startTestServer } from '../../dev/testing/testServer';
 
-// Under V8's default limit, a worker collects 2 GB of finished test files only when it exits. That
-// takes longer than the 500 ms after which Jest kills it and warns of a leak.
-const WORKER_HEAP_OPTION = '--max-old-space-size=1024';
+// Jest warns of a leak if a worker takes 500 ms to exit, and that time grows with its heap. Under
+// V8's default limit, a worker holds 2 GB of finished test files that were never collected.
+const WORKER_NODE_OPTIONS = [
+  '--max-old-space-size=640',
+  `--require ${JSON.stringify(path.join(__dirname, 'exitWhenIdle.js'))}`,
+].join(' ');
 
 export default async ({ maxWorkers }) => {
-  process.env.NODE_OPTIONS = `${WORKER_HEAP_OPTION} ${process.env.NODE_OPTIONS ?? ''}`;
+  process.env.NODE_OPTIONS = `${WORKER_NODE_OPTIONS} ${process.env.NODE_OPTIONS ?? ''}`;
   process.env.TEST_TEMP_DIRECTORY = mkdtempSync(
     path.join(tmpdir(), 'walkdown-jest-'),
   );
