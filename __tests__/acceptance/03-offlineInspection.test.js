@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../src/Components/tabRole';
 import {
   answerQuestion,
   completeInspection,
@@ -35,7 +36,7 @@ test('Offline inspection: it is saved as completed, and the pending badge shows 
   await leaveResult();
 
   expect(
-    await screen.findByRole('tab', { name: 'Completed 1' }),
+    await screen.findByRole(TAB_ROLE, { name: 'Completed 1' }),
   ).toBeOnTheScreen();
   expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
   expect(getPendingBadgeCount()).toBe(1);

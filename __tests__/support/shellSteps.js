@@ -1,5 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { createTestSite } from '../../dev/testing/testSite';
+import { TAB_ROLE } from '../../src/Components/tabRole';
 import { renderApp } from './renderApp';
 
 export const pressButton = async name => {
@@ -19,7 +20,7 @@ export const submitSignIn = async ({ hostName, username, password }) => {
   await pressButton('Sign in');
 };
 
-export const waitForHome = () => screen.findByRole('tab', { name: 'More' });
+export const waitForHome = () => screen.findByRole(TAB_ROLE, { name: 'More' });
 
 export const signIn = async login => {
   await submitSignIn(login);
@@ -27,7 +28,7 @@ export const signIn = async login => {
 };
 
 export const openTab = async name => {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  await userEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 };
 
 export const syncNow = async () => {
@@ -40,9 +41,9 @@ export const syncNow = async () => {
 };
 
 export const getPendingBadgeCount = () => {
-  const badge = within(screen.getByRole('tab', { name: 'Sync' })).queryByText(
-    /^\d+$/,
-  );
+  const badge = within(
+    screen.getByRole(TAB_ROLE, { name: 'Sync' }),
+  ).queryByText(/^\d+$/);
   return badge ? Number(badge.props.children) : 0;
 };
 

@@ -10,7 +10,7 @@ export const chooseOption = async name => {
   await userEvent.press(await screen.findByRole('radio', { name }));
 };
 
-export const selectFilter = label => openTab(new RegExp(`^${label}`));
+export const selectFilter = label => openTab(new RegExp(`^${label}.* \\d+$`));
 
 export const openWorkOrderList = async () => {
   await openTab('Work Orders');

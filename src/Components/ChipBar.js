@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../Theme/tokens';
 import { formatNumber } from '../Utils/formatNumber';
 import Chip from './Chip';
+import { TAB_ROLE } from './tabRole';
 
 /** Keeps the selected chip as near to the centre as the bar can scroll. */
 const ChipBar = ({
@@ -43,7 +44,7 @@ const ChipBar = ({
       {options.map(option => (
         <Chip
           key={option.value}
-          role="tab"
+          role={TAB_ROLE}
           label={
             option.count === undefined
               ? option.label

@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
 import Icon from '../Components/Icon';
+import { TAB_ROLE } from '../Components/tabRole';
 import Text from '../Components/Text';
 import Touchable from '../Components/Touchable';
 import { BAR_MAX_FONT_SCALE, radius, spacing } from '../Theme/tokens';
@@ -11,7 +12,7 @@ const TabBarItem = ({ label, icon, badge, isSelected, onPress }) => {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={badge ? `${label}, ${badge.description}` : label}
       aria-selected={isSelected}
       onPress={onPress}

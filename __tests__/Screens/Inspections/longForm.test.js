@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestSite } from '../../../dev/testing/testSite';
+import { TAB_ROLE } from '../../../src/Components/tabRole';
 import * as QuestionFrameModule from '../../../src/Screens/Inspections/Question/QuestionFrame';
 import {
   addNote,
@@ -72,7 +73,7 @@ test('an answer updates the progress of the form and of its section', async () =
   await answerQuestion('Item 2', 'Yes');
 
   expect(screen.getByText('1 of 500 answered')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'North 1/250' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'North 1/250' })).toBeOnTheScreen();
 });
 
 test('a section chip jumps to its first question', async () => {
@@ -81,7 +82,7 @@ test('a section chip jumps to its first question', async () => {
   await jumpToSection('South');
 
   expect(await screen.findByText('Item 251')).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'South 0/250' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'South 0/250' })).toBeSelected();
 });
 
 describe('with recycled cells', () => {

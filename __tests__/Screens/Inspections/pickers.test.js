@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestSite } from '../../../dev/testing/testSite';
+import { TAB_ROLE } from '../../../src/Components/tabRole';
 import {
   ACCOUNT_NAME,
   answerQuestion,
@@ -87,7 +88,7 @@ test('a double tap on an account creates one draft', async () => {
   await leaveForm();
 
   expect(
-    await screen.findByRole('tab', { name: 'Drafts 1' }),
+    await screen.findByRole(TAB_ROLE, { name: 'Drafts 1' }),
   ).toBeOnTheScreen();
 });
 
@@ -111,7 +112,7 @@ describe('for a template and account that have a draft', () => {
     await leaveForm();
 
     expect(
-      await screen.findByRole('tab', { name: 'Drafts 2' }),
+      await screen.findByRole(TAB_ROLE, { name: 'Drafts 2' }),
     ).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../../src/Components/tabRole';
 import { getCalendarDate } from '../../../src/Utils/formatDate';
 import { setConnected } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/shellSteps';
@@ -104,7 +105,9 @@ describe('a new order', () => {
 
     await screen.findByRole('heading', { name: NEW_TITLE });
     await pressButton('Back');
-    expect(await screen.findByRole('tab', { name: 'All 1' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole(TAB_ROLE, { name: 'All 1' }),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import moment from 'moment';
+import { TAB_ROLE } from '../../../src/Components/tabRole';
 import { getCalendarDate } from '../../../src/Utils/formatDate';
 import { returnToForeground } from '../../support/appState';
 import { fillField, openTab, pressButton } from '../../support/shellSteps';
@@ -49,7 +50,7 @@ test('shows a count on each filter', async () => {
     'Completed (not synced) 0',
     'All 2',
   ]) {
-    expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
+    expect(await screen.findByRole(TAB_ROLE, { name })).toBeOnTheScreen();
   }
 });
 

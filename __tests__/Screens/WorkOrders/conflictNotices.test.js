@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '../../../src/Components/tabRole';
 import { restartApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/shellSteps';
 import {
@@ -64,7 +65,7 @@ test('the Sync tab is marked while a notice waits', async () => {
   await pressButton('Back');
 
   expect(
-    await screen.findByRole('tab', { name: 'Sync, needs attention' }),
+    await screen.findByRole(TAB_ROLE, { name: 'Sync, needs attention' }),
   ).toBeOnTheScreen();
 });
 
